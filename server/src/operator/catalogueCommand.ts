@@ -1,0 +1,5 @@
+import {Command} from 'commander';
+
+export function createCatalogueCommand(): Command {
+  return new Command('catalogue');
+}

@@ -1,0 +1,5 @@
+import {Command} from 'commander';
+
+export function createReportsCommand(): Command {
+  return new Command('reports');
+}
