@@ -1,0 +1,11 @@
+export interface KeyValueStore {
+  getString: (key: string) => string | undefined;
+  /** Throws when the value cannot be stored, for example on a full disk. */
+  set: (key: string, value: string) => void;
+  remove: (key: string) => void;
+  getAllKeys: () => string[];
+  clearAll: () => void;
+  getSizeBytes: () => number;
+  /** Returns the space of removed values to the file system. */
+  compact: () => void;
+}

@@ -1,0 +1,3 @@
+export function useCanIdentify(): boolean {
+  return false;
+}

@@ -1,0 +1,3 @@
+export function LayersSheet() {
+  return null;
+}

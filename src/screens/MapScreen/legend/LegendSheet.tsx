@@ -1,0 +1,3 @@
+export function LegendSheet(_props: {layerId: string}) {
+  return null;
+}

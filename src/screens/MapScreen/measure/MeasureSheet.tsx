@@ -1,0 +1,3 @@
+export function MeasureSheet() {
+  return null;
+}

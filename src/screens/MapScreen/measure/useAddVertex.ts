@@ -1,0 +1,5 @@
+import type {LatLon} from '@okolica/core/geo/geometry';
+
+export function useAddVertex(): (point: LatLon) => void {
+  return () => {};
+}

@@ -1,0 +1,3 @@
+export function PlaceSheet(_props: {placeId: string}) {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type {ShapeSource} from '@/platform/MapView';
+
+export function usePlaceShapes(): ShapeSource[] {
+  return [];
+}

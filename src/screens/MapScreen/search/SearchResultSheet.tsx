@@ -1,0 +1,5 @@
+import type {SearchItem} from '@okolica/core/search/searchItem';
+
+export function SearchResultSheet(_props: {item: SearchItem}) {
+  return null;
+}

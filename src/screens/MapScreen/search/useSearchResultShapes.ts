@@ -1,0 +1,5 @@
+import type {ShapeSource} from '@/platform/MapView';
+
+export function useSearchResultShapes(): ShapeSource[] {
+  return [];
+}

@@ -1,0 +1,3 @@
+export function PlacesTab() {
+  return null;
+}

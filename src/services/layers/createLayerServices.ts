@@ -1,0 +1,5 @@
+import type {ServiceDependencies} from '../ServiceDependencies';
+
+export function createLayerServices(_dependencies: ServiceDependencies) {
+  return {start: () => () => {}};
+}

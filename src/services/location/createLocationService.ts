@@ -1,0 +1,5 @@
+import type {ServiceDependencies} from '../ServiceDependencies';
+
+export function createLocationService(_dependencies: ServiceDependencies) {
+  return {start: () => () => {}};
+}

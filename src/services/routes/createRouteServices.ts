@@ -1,0 +1,7 @@
+import type {ServiceDependencies} from '../ServiceDependencies';
+
+export function createRouteServices(
+  _dependencies: ServiceDependencies & {location: unknown},
+) {
+  return {start: () => () => {}};
+}
