@@ -1,0 +1,3 @@
+export function ServerSection(_props: {apiUrl: string}) {
+  return null;
+}

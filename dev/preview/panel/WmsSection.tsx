@@ -1,0 +1,3 @@
+export function WmsSection(_props: {wmsUrl: string}) {
+  return null;
+}
