@@ -1,1 +1,3 @@
-export const coordinates = {};
+export const coordinates = {
+  formats: {wgs84: {name: 'WGS84'}, cs92: {name: 'CS92'}},
+};

@@ -1,1 +1,5 @@
-export const point = {};
+export const point = {
+  report: 'Report here',
+  recommend: 'Recommend place',
+  share: 'Share',
+};

@@ -1,1 +1,5 @@
-export const point = {};
+export const point = {
+  report: 'Zgłoś tutaj',
+  recommend: 'Poleć miejsce',
+  share: 'Udostępnij',
+};
