@@ -77,8 +77,7 @@ export const FAULT_HANDLERS: Record<Fault, (exchange: Exchange) => void> = {
     }),
   offline: ({response}) => response.destroy(),
   hang: () => {},
-  slow: exchange =>
-    setTimeout(() => relayExchange(exchange), SLOW_DELAY_MS).unref(),
+  slow: exchange => setTimeout(() => relayExchange(exchange), SLOW_DELAY_MS),
   dropResponse: exchange =>
     forwardRequest(exchange, () => {
       // Headers first: a client silently repeats a request whose reused connection closes before any byte.
