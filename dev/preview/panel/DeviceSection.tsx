@@ -1,5 +1,6 @@
 import {useObservable} from '@/hooks/useObservable';
 
+import {isCameraAllowed} from '../platform/browserPhotos';
 import {eraseStorage} from '../platform/browserStorage';
 import {deviceState} from '../platform/deviceState';
 import {StateCheckbox} from './StateCheckbox';
@@ -31,6 +32,7 @@ export function DeviceSection({
         state={deviceState.isForeground}
       />
       <StateCheckbox label="Storage full" state={deviceState.isStorageFull} />
+      <StateCheckbox label="Camera allowed" state={isCameraAllowed} />
       <label>
         Clipboard
         <input
