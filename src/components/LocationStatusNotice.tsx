@@ -1,0 +1,31 @@
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import Satellite from 'lucide-react-native/icons/satellite';
+import {useTranslation} from 'react-i18next';
+
+import {useLocationProblem} from '@/hooks/useLocationProblem';
+import {useObservableSelector} from '@/hooks/useObservable';
+import {useServices} from '@/hooks/useServices';
+
+import {Notice} from './Notice';
+
+/** Says why there is no precise fix, with the action that helps. Renders nothing while there is one. */
+export function LocationStatusNotice() {
+  const {t} = useTranslation();
+  const {location} = useServices();
+  const status = useObservableSelector(location.state, state => state.status);
+  const problem = useLocationProblem();
+
+  if (problem) {
+    return (
+      <Notice
+        tone={status === 'notAsked' ? 'brand' : 'warning'}
+        icon={LocateOff}
+        text={problem.description}
+        action={problem.action}
+      />
+    );
+  }
+  return status === 'waiting' ? (
+    <Notice icon={Satellite} text={t('location.waiting')} />
+  ) : null;
+}
