@@ -10,6 +10,8 @@ export const color = {
   dangerTint: '#FDEBEB',
   route: '#E8502A',
   place: '#7A3FD1',
+  placeTint: '#F2ECFB',
+  rating: '#C77700',
 
   textPrimary: '#16181D',
   textSecondary: '#3A3E48',
@@ -31,6 +33,7 @@ export const toneColors = {
   success: {foreground: 'success', background: 'successTint'},
   warning: {foreground: 'warning', background: 'warningTint'},
   danger: {foreground: 'danger', background: 'dangerTint'},
+  place: {foreground: 'place', background: 'placeTint'},
   neutral: {foreground: 'textSecondary', background: 'fill'},
 } as const satisfies Record<
   string,
