@@ -23,6 +23,8 @@ const VARIANTS = {
 
 interface ChipProps extends Omit<TouchableProps, 'children'> {
   label: string;
+  /** Names what a press does, after a label that states a problem. Never truncated. */
+  actionLabel?: string;
   icon?: LucideIcon;
   iconColorName?: ColorName;
   /** `floating` is for chips and status pills over the map. */
@@ -31,6 +33,7 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
 
 export function Chip({
   label,
+  actionLabel,
   icon: Icon,
   iconColorName,
   variant = 'outline',
@@ -48,6 +51,11 @@ export function Chip({
         <Label variant="chip" colorName={foreground} numberOfLines={1}>
           {label}
         </Label>
+        {actionLabel !== undefined && (
+          <AppText variant="label" colorName="brand">
+            {actionLabel}
+          </AppText>
+        )}
       </Pill>
     </TouchTarget>
   );

@@ -50,7 +50,7 @@ function SheetBackground({style}: BottomSheetBackgroundProps) {
   return <Surface pointerEvents="none" style={[style, floatingShadow]} />;
 }
 
-function SheetHandle() {
+export function SheetHandle() {
   return (
     <HandleArea testID="sheet-handle">
       <HandleBar />
