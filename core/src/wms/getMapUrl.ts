@@ -25,11 +25,10 @@ export function buildWmsUrl(
   const keptParameters = [...url.searchParams].filter(
     ([name]) => !replacedNames.includes(name.toUpperCase()),
   );
-  url.hash = '';
-  url.search = [...keptParameters, ...Object.entries(parameters)]
+  const query = [...keptParameters, ...Object.entries(parameters)]
     .map(parameter => parameter.map(encodeParameterValue).join('='))
     .join('&');
-  return url.href;
+  return `${url.origin}${url.pathname}?${query}`;
 }
 
 export function isOpaqueLayer(layer: WmsLayer): boolean {

@@ -1,0 +1,41 @@
+/** Runs `task` one instance at a time. `task` returns the delay before its next run, or `null` for none. */
+export function createTaskScheduler(
+  task: (signal: AbortSignal) => Promise<number | null>,
+) {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let dueAt = Infinity;
+  let runningTask: AbortController | null = null;
+
+  async function runTask(): Promise<void> {
+    dueAt = Infinity;
+    runningTask = new AbortController();
+    const {signal} = runningTask;
+    const nextDelayMs = await task(signal);
+    if (signal.aborted) {
+      return;
+    }
+    runningTask = null;
+    if (nextDelayMs !== null) {
+      runWithin(nextDelayMs);
+    }
+  }
+
+  /** Does nothing if the task is running or is due sooner. */
+  function runWithin(delayMs: number): void {
+    if (runningTask || dueAt <= Date.now() + delayMs) {
+      return;
+    }
+    clearTimeout(timer);
+    dueAt = Date.now() + delayMs;
+    timer = setTimeout(() => void runTask(), delayMs);
+  }
+
+  function cancel(): void {
+    clearTimeout(timer);
+    dueAt = Infinity;
+    runningTask?.abort();
+    runningTask = null;
+  }
+
+  return {runWithin, cancel};
+}
