@@ -1,0 +1,94 @@
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import styled from 'styled-components/native';
+
+import {color} from '@/constants/color';
+import {radius} from '@/constants/layout';
+import {useLocationRequest} from '@/hooks/useLocationRequest';
+import {usePlatform} from '@/platform/PlatformContext';
+import {type LatLon, isInsideArea} from '@okolica/core/geo/geometry';
+
+import {FormField} from './FormField';
+import {LocationFieldMap} from './LocationFieldMap';
+import {LocationFieldPicker} from './LocationFieldPicker';
+import {LocationStatusNotice} from './LocationStatusNotice';
+import {Notice} from './Notice';
+import {Column} from './Stack';
+
+interface LocationFieldProps {
+  label: string;
+  value: LatLon | null;
+  onChange: (point: LatLon) => void;
+  error?: string;
+}
+
+/** A form field for a point. If it starts empty, it fills itself from GPS where that is permitted. */
+export function LocationField({
+  label,
+  value,
+  onChange,
+  error,
+}: LocationFieldProps) {
+  const {t} = useTranslation();
+  const {boundary} = usePlatform().municipality;
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const locationRequest = useLocationRequest(value === null, onChange);
+
+  function handlePinChange(point: LatLon) {
+    // A fix that arrives later must not move the user's pin.
+    locationRequest.cancel();
+    onChange(point);
+  }
+
+  const mapProps = {
+    label,
+    value,
+    onChange: handlePinChange,
+    onLocate: locationRequest.start,
+  };
+  const notices = (
+    <>
+      {locationRequest.isPending && <LocationStatusNotice />}
+      {value && !isInsideArea(value, boundary) && (
+        <Notice
+          tone="warning"
+          icon={MapPinOff}
+          text={t('reports.locationField.outside')}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Column $gap={8}>
+      <FormField label={label} error={error}>
+        <MapFrame $hasError={error !== undefined}>
+          {!isPickerOpen && (
+            <LocationFieldMap
+              {...mapProps}
+              onExpand={() => setIsPickerOpen(true)}
+            />
+          )}
+        </MapFrame>
+      </FormField>
+      {isPickerOpen ? (
+        <LocationFieldPicker
+          {...mapProps}
+          onClose={() => setIsPickerOpen(false)}>
+          {notices}
+        </LocationFieldPicker>
+      ) : (
+        notices
+      )}
+    </Column>
+  );
+}
+
+const MapFrame = styled.View<{$hasError: boolean}>`
+  height: 156px;
+  overflow: hidden;
+  border: ${({$hasError}) =>
+    $hasError ? `2px solid ${color.danger}` : `1px solid ${color.outline}`};
+  border-radius: ${radius.control}px;
+`;

@@ -1,0 +1,126 @@
+import {useStore} from 'jotai';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import {useMemo, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import styled from 'styled-components/native';
+
+import {viewportAtom} from '@/atoms/mapAtoms';
+import {color} from '@/constants/color';
+import {floatingShadow, radius} from '@/constants/layout';
+import type {CameraTarget} from '@/platform/MapView';
+import {usePlatform} from '@/platform/PlatformContext';
+import {getBounds} from '@okolica/core/geo/bounds';
+import type {LatLon} from '@okolica/core/geo/geometry';
+
+import {AppText} from './AppText';
+import {BaseMap} from './BaseMap';
+import {IconButton} from './IconButton';
+import {Pin} from './Pin';
+import {Column} from './Stack';
+
+/** Single buildings can be told apart from this zoom on. */
+const MIN_PIN_ZOOM = 16;
+const NO_PADDING = {top: 0, right: 0, bottom: 0, left: 0};
+
+export interface LocationFieldMapProps {
+  label: string;
+  value: LatLon | null;
+  onChange: (point: LatLon) => void;
+  onLocate: () => void;
+  onExpand?: () => void;
+}
+
+/** Fills its parent. Without a pin it shows the same area as the home map. */
+export function LocationFieldMap({
+  label,
+  value,
+  onChange,
+  onLocate,
+  onExpand,
+}: LocationFieldMapProps) {
+  const {t} = useTranslation();
+  const {boundary} = usePlatform().municipality;
+  const store = useStore();
+  const zoomRef = useRef(MIN_PIN_ZOOM);
+  // A form hands over a new `value` object whenever another field changes.
+  const {lat, lon} = value ?? {};
+
+  const camera = useMemo(() => {
+    function getTarget(): CameraTarget {
+      if (lat !== undefined && lon !== undefined) {
+        return {
+          center: {lat, lon},
+          zoom: Math.max(zoomRef.current, MIN_PIN_ZOOM),
+        };
+      }
+      const homeViewport = store.get(viewportAtom);
+      return homeViewport
+        ? {center: homeViewport.center, zoom: homeViewport.zoom}
+        : {bounds: getBounds(boundary)};
+    }
+    return {target: getTarget(), padding: NO_PADDING};
+  }, [lat, lon, store, boundary]);
+
+  return (
+    <Container>
+      <BaseMap
+        accessibilityLabel={t('reports.locationField.mapLabel', {label})}
+        camera={camera}
+        marker={
+          value ? {point: value, view: <Pin />, onDragEnd: onChange} : undefined
+        }
+        onPress={onChange}
+        onViewportChange={({zoom}) => {
+          zoomRef.current = zoom;
+        }}
+      />
+      <Controls pointerEvents="box-none">
+        <Hint pointerEvents="none" style={floatingShadow}>
+          <AppText variant="toolbar">
+            {t(`reports.locationField.${value ? 'dragHint' : 'tapHint'}`)}
+          </AppText>
+        </Hint>
+        <Column $gap={8}>
+          <IconButton
+            variant="floating"
+            icon={LocateFixed}
+            label={t('reports.locationField.useMyLocation')}
+            onPress={onLocate}
+          />
+          {onExpand && (
+            <IconButton
+              variant="floating"
+              icon={Maximize2}
+              label={t('reports.locationField.expand')}
+              onPress={onExpand}
+            />
+          )}
+        </Column>
+      </Controls>
+    </Container>
+  );
+}
+
+const Container = styled.View`
+  flex: 1;
+  background-color: ${color.fill};
+`;
+
+const Controls = styled.View`
+  position: absolute;
+  right: 10px;
+  bottom: 10px;
+  left: 10px;
+  flex-direction: row;
+  align-items: flex-end;
+  justify-content: space-between;
+  gap: 8px;
+`;
+
+const Hint = styled.View`
+  padding: 7px 12px;
+  flex-shrink: 1;
+  border-radius: ${radius.sheet}px;
+  background-color: ${color.surface};
+`;
