@@ -1,5 +1,6 @@
 import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 
+import {LEGEND_PIXEL_RATIO} from './drawing/drawLegend';
 import {type Theme, getLayerNames} from './themes/Theme';
 
 export function buildLegendUrl(origin: string, layerName: string): string {
@@ -20,6 +21,7 @@ export function buildCatalogueEntry(theme: Theme, origin: string): WmsLayer {
     format: 'image/png',
     legendUrl,
     ...(additionalLegendUrls.length > 0 && {additionalLegendUrls}),
+    legendPixelRatio: LEGEND_PIXEL_RATIO,
     thumbnailUrl: `${origin}/thumbnail.png`,
     featureInfo: {
       format: theme.infoFormat,

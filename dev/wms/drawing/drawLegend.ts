@@ -5,7 +5,7 @@ import {drawSymbols} from './drawSymbols';
 import {LEGEND_FONT} from './fonts';
 import {createPointPath} from './shapes';
 
-const PIXEL_RATIO = 2;
+export const LEGEND_PIXEL_RATIO = 2;
 const WIDTH_PX = 300;
 const ROW_HEIGHT_PX = 32;
 const SWATCH = {left: 6, width: 28, height: 18, radius: 4};
@@ -32,11 +32,11 @@ function createSwatchPath(kind: MapSymbol['kind'], y: number): Path2D {
 
 export function drawLegend(symbols: MapSymbol[]): Promise<Buffer> {
   const canvas = createCanvas(
-    WIDTH_PX * PIXEL_RATIO,
-    symbols.length * ROW_HEIGHT_PX * PIXEL_RATIO,
+    WIDTH_PX * LEGEND_PIXEL_RATIO,
+    symbols.length * ROW_HEIGHT_PX * LEGEND_PIXEL_RATIO,
   );
   const context = canvas.getContext('2d');
-  context.scale(PIXEL_RATIO, PIXEL_RATIO);
+  context.scale(LEGEND_PIXEL_RATIO, LEGEND_PIXEL_RATIO);
   drawSymbols(
     context,
     symbols.map((symbol, index) => ({
