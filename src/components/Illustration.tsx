@@ -7,7 +7,7 @@ import {type ColorName, color} from '@/constants/color';
 import {Pin} from './Pin';
 
 interface IllustrationProps {
-  icon: LucideIcon;
+  icon?: LucideIcon;
   colorName?: ColorName;
 }
 

@@ -1,3 +1,4 @@
+import type {LucideIcon} from 'lucide-react-native';
 import type {ReactNode} from 'react';
 import styled from 'styled-components/native';
 
@@ -12,6 +13,7 @@ interface ListRowProps {
   leading?: ReactNode;
   title: ReactNode;
   subtitle?: string;
+  trailingIcon?: LucideIcon;
   /** Outside the pressable area, so it can be a control of its own. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -21,6 +23,7 @@ export function ListRow({
   leading,
   title,
   subtitle,
+  trailingIcon: TrailingIcon,
   trailing,
   onPress,
 }: ListRowProps) {
@@ -37,6 +40,7 @@ export function ListRow({
           </AppText>
         ) : null}
       </Column>
+      {TrailingIcon && <TrailingIcon size={20} color={color.textMuted} />}
     </Content>
   );
 

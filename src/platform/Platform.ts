@@ -24,6 +24,8 @@ export interface Platform {
   userStorage: KeyValueStore;
   /** Not backed up; the system may empty it between launches. */
   cacheStorage: KeyValueStore;
+  /** A second cache, opened on first use: MMKV reads a whole file when it opens it. */
+  searchIndexStorage: KeyValueStore;
 
   httpAdapter: AxiosAdapter;
   isOnline: Observable<boolean>;

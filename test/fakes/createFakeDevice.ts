@@ -50,6 +50,7 @@ export function createFakeDevice() {
     deviceLocale: 'en-GB',
     userStorage: new FakeKeyValueStore(),
     cacheStorage: new FakeKeyValueStore(),
+    searchIndexStorage: new FakeKeyValueStore(),
     httpAdapter: http.adapter,
     isOnline,
     isConnectionMetered: createObservable(false),

@@ -5,22 +5,26 @@ import {FakeKeyValueStore} from '@test/fakes/FakeKeyValueStore';
 
 import {deviceState} from './deviceState';
 
-const USER_KEY_PREFIX = 'user/';
-
 interface Persistence {
-  initialEntries: [key: string, value: string][];
+  entries: [key: string, value: string][];
   set: (key: string, value: string) => void;
   remove: (key: string) => void;
 }
 
-function createPersistentStore(persistence: Persistence): KeyValueStore {
-  const memory = new FakeKeyValueStore(
-    Object.fromEntries(persistence.initialEntries),
-  );
+function createPersistentStore(
+  keyPrefix: string,
+  persistence: Persistence,
+): KeyValueStore {
+  const memory = new FakeKeyValueStore();
+  for (const [key, value] of persistence.entries) {
+    if (key.startsWith(keyPrefix)) {
+      memory.set(key.slice(keyPrefix.length), value);
+    }
+  }
 
   function removeKey(key: string): void {
     memory.remove(key);
-    persistence.remove(key);
+    persistence.remove(keyPrefix + key);
   }
 
   return {
@@ -28,7 +32,7 @@ function createPersistentStore(persistence: Persistence): KeyValueStore {
     set(key, value) {
       memory.isFull = deviceState.isStorageFull.get();
       memory.set(key, value);
-      persistence.set(key, value);
+      persistence.set(keyPrefix + key, value);
     },
     remove: removeKey,
     clearAll: () => memory.getAllKeys().forEach(removeKey),
@@ -37,19 +41,19 @@ function createPersistentStore(persistence: Persistence): KeyValueStore {
 
 /** localStorage writes synchronously, as MMKV does, so user data survives a kill. */
 export function createUserStorage(): KeyValueStore {
-  return createPersistentStore({
-    initialEntries: Object.entries<string>(localStorage)
-      .filter(([key]) => key.startsWith(USER_KEY_PREFIX))
-      .map(([key, value]) => [key.slice(USER_KEY_PREFIX.length), value]),
-    set: (key, value) => localStorage.setItem(USER_KEY_PREFIX + key, value),
-    remove: key => localStorage.removeItem(USER_KEY_PREFIX + key),
+  return createPersistentStore('user/', {
+    entries: Object.entries<string>(localStorage),
+    set: (key, value) => localStorage.setItem(key, value),
+    remove: key => localStorage.removeItem(key),
   });
 }
 
 /** A city's search index exceeds the quota of localStorage, so caches are in IndexedDB. */
-export async function createCacheStorage(): Promise<KeyValueStore> {
-  return createPersistentStore({
-    initialEntries: await indexedDb.entries<string, string>(),
+export async function createCacheStorage(
+  keyPrefix: string,
+): Promise<KeyValueStore> {
+  return createPersistentStore(keyPrefix, {
+    entries: await indexedDb.entries<string, string>(),
     set: (key, value) => void indexedDb.set(key, value),
     remove: key => void indexedDb.del(key),
   });
