@@ -64,4 +64,14 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       limit 1
     );
   `.execute(database);
+
+  // Returns null for text that is neither WKT nor hexadecimal WKB, so that an import can name the row.
+  await sql`
+    create function parse_geometry(source text) returns geometry language plpgsql immutable strict as $$
+    begin
+      return st_setsrid(st_curvetoline(st_force2d(source::geometry)), 0);
+    exception when others then
+      return null;
+    end $$
+  `.execute(database);
 }

@@ -1,0 +1,23 @@
+import type {z} from 'zod';
+
+import type {SearchTables} from '../../search/tables';
+
+/** For each field, the column names that hold it, best first. */
+export type FieldAliases = Record<string, string[]>;
+
+/** A table row without its geometry. */
+export type DatasetRecord = Record<string, string | undefined>;
+
+export interface Dataset {
+  table: Exclude<keyof SearchTables, 'imports'>;
+  nouns: {one: string; many: string};
+  geometryType: 'point' | 'polygon';
+  recordColumns: string[];
+  /** `area` receives the polygon, and `location` the point or a point inside the polygon. */
+  geometryColumns: ('area' | 'location')[];
+  aliases: FieldAliases;
+  /** A file needs a column for at least one field of each group. */
+  requiredFields: string[][];
+  /** Takes the values of a row by field name. An empty cell is undefined. */
+  recordSchema: z.ZodType<DatasetRecord>;
+}

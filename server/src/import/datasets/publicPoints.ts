@@ -1,0 +1,85 @@
+import {z} from 'zod';
+
+import type {Dataset} from './Dataset';
+import {ADDRESS_ALIASES} from './addresses';
+import {textSchema} from './textSchema';
+
+/** Keeps the first address of a list, and completes one that has no scheme. */
+const websiteSchema = textSchema
+  .transform(text => text.replace(/(;|, ).*/, ''))
+  .transform(text => (/^[a-z]+:/i.test(text) ? text : `https://${text}`))
+  .pipe(
+    z.url({
+      protocol: /^https?$/,
+      hostname: /\./,
+      error: 'is not a web address',
+    }),
+  );
+
+export const publicPoints: Dataset = {
+  table: 'public_points',
+  nouns: {one: 'public point', many: 'public points'},
+  geometryType: 'point',
+  recordColumns: [
+    'id',
+    'name',
+    'category',
+    'address',
+    'district',
+    'phone',
+    'website',
+    'opening_hours',
+  ],
+  geometryColumns: ['location'],
+  aliases: {
+    name: [
+      'name',
+      'nazwa',
+      'nazwa obiektu',
+      'nazwa placówki',
+      'nazwa instytucji',
+    ],
+    category: ['category', 'kategoria', 'rodzaj', 'typ'],
+    address: ['address', 'adres'],
+    street: ADDRESS_ALIASES.street,
+    house_number: ADDRESS_ALIASES.house_number,
+    locality: ADDRESS_ALIASES.locality,
+    district: ADDRESS_ALIASES.district,
+    phone: ['phone', 'telefon', 'numer telefonu', 'nr telefonu', 'tel'],
+    website: [
+      'website',
+      'strona WWW',
+      'strona internetowa',
+      'adres WWW',
+      'WWW',
+      'strona',
+      'URL',
+    ],
+    opening_hours: [
+      'opening hours',
+      'godziny otwarcia',
+      'godziny pracy',
+      'godziny',
+    ],
+  },
+  requiredFields: [['name']],
+  recordSchema: z
+    .object({
+      name: textSchema,
+      category: textSchema.optional(),
+      address: textSchema.optional(),
+      street: textSchema.optional(),
+      house_number: textSchema.optional(),
+      locality: textSchema.optional(),
+      district: textSchema.optional(),
+      phone: textSchema.optional(),
+      website: websiteSchema.optional(),
+      opening_hours: textSchema.optional(),
+    })
+    .transform(({street, house_number, locality, ...record}) => {
+      const streetOrLocality = street ?? locality;
+      const joinedAddress =
+        streetOrLocality && `${streetOrLocality} ${house_number ?? ''}`.trim();
+      return {...record, address: record.address ?? joinedAddress};
+    }),
+};

@@ -1,0 +1,44 @@
+import {sql} from 'kysely';
+
+import type {Database} from '../database/database';
+import type {DatasetName} from '../search/tables';
+import {DATASETS} from './datasets/datasets';
+import type {Georeference} from './regions';
+
+/** Replaces a dataset with the staged rows and returns its previous row count. */
+export async function publishRows(
+  transaction: Database,
+  datasetName: DatasetName,
+  {srid, isNorthingFirst}: Georeference,
+): Promise<number> {
+  const {table, recordColumns, geometryColumns} = DATASETS[datasetName];
+  const target = sql.table(table);
+
+  function selectInWgs84(column: string) {
+    const geometry = sql.ref(`staged.${column}`);
+    const eastingFirst = isNorthingFirst
+      ? sql`st_flipcoordinates(${geometry})`
+      : geometry;
+    return sql`st_transform(st_setsrid(${eastingFirst}, ${srid}), 4326)`;
+  }
+
+  // The lock makes a second import of this dataset wait. Unlike TRUNCATE, it blocks no reader.
+  await sql`lock table ${target} in exclusive mode`.execute(transaction);
+  const {numDeletedRows} = await transaction
+    .deleteFrom(table)
+    .executeTakeFirst();
+  // A record without an id of its own gets its position among the rows.
+  await sql`
+    insert into ${target} (${sql.join([...recordColumns, ...geometryColumns].map(column => sql.ref(column)))})
+    select ${sql.join([...recordColumns.map(column => sql.ref(`fields.${column}`)), ...geometryColumns.map(selectInWgs84)])}
+    from (select *, row_number() over (order by row_number) as position from staged_rows) as staged,
+      jsonb_populate_record(null::${target}, jsonb_build_object('id', position) || record) as fields
+  `.execute(transaction);
+  await sql`analyze ${target}`.execute(transaction);
+
+  await sql`
+    insert into imports values (${datasetName}, gen_random_uuid(), clock_timestamp())
+    on conflict (dataset) do update set version = excluded.version, imported_at = excluded.imported_at
+  `.execute(transaction);
+  return Number(numDeletedRows);
+}
