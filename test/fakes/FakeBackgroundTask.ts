@@ -1,11 +1,17 @@
 import type {BackgroundTask, TaskNotification} from '@/platform/BackgroundTask';
 
 export class FakeBackgroundTask implements BackgroundTask {
-  isPermitted = true;
+  isPermitted = false;
+  /** What the user answers to the system prompt. */
+  isPromptAccepted = true;
   /** `null` while the task is not running. */
   notification: TaskNotification | null = null;
 
-  requestPermission = async () => this.isPermitted;
+  checkPermission = async () => this.isPermitted;
+
+  requestPermission = async () => {
+    this.isPermitted ||= this.isPromptAccepted;
+  };
 
   start = async (notification: TaskNotification) => {
     this.notification = notification;

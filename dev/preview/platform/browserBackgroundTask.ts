@@ -8,7 +8,8 @@ const {isBackgroundPermitted, notificationTitle} = locationState;
 window.addEventListener('pagehide', () => notificationTitle.set(''));
 
 export const browserBackgroundTask: BackgroundTask = {
-  requestPermission: async () => isBackgroundPermitted.get(),
+  checkPermission: async () => isBackgroundPermitted.get(),
+  requestPermission: async () => {},
   start: async ({title}) => notificationTitle.set(title),
   stop: async () => notificationTitle.set(''),
 };

@@ -4,6 +4,11 @@ export const location = {
   following: 'The map follows your location',
   notNow: 'Not now',
   waiting: 'Looking for your location…',
+  chip: {
+    waiting: 'Locating…',
+    approximate: 'Approximate',
+    unavailable: 'No location',
+  },
   notAsked: {
     title: 'Allow location access',
     description: 'Okolica needs your permission to find where you are.',

@@ -4,6 +4,11 @@ export const location = {
   following: 'Mapa podąża za Twoją lokalizacją',
   notNow: 'Nie teraz',
   waiting: 'Ustalamy Twoją lokalizację…',
+  chip: {
+    waiting: 'Szukamy GPS…',
+    approximate: 'W przybliżeniu',
+    unavailable: 'Brak lokalizacji',
+  },
   notAsked: {
     title: 'Zezwól na dostęp do lokalizacji',
     description: 'Okolica potrzebuje Twojej zgody, aby ustalić, gdzie jesteś.',

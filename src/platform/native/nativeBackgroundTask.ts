@@ -1,6 +1,9 @@
 import {Platform} from 'react-native';
 import BackgroundService from 'react-native-background-actions';
-import {requestNotifications} from 'react-native-permissions';
+import {
+  checkNotifications,
+  requestNotifications,
+} from 'react-native-permissions';
 
 import {color} from '@/constants/color';
 
@@ -13,9 +16,12 @@ function runUntilStopped(): Promise<void> {
 
 /** A location service needs no background location permission, but its notification needs one to be visible. */
 const androidForegroundService: BackgroundTask = {
-  async requestPermission() {
-    const {status} = await requestNotifications();
+  async checkPermission() {
+    const {status} = await checkNotifications();
     return status === 'granted';
+  },
+  async requestPermission() {
+    await requestNotifications();
   },
   start: ({title, description}) =>
     BackgroundService.start(runUntilStopped, {
@@ -31,7 +37,8 @@ const androidForegroundService: BackgroundTask = {
 
 /** With `location` in UIBackgroundModes, the running watch itself keeps the app alive. */
 const iosLocationMode: BackgroundTask = {
-  requestPermission: async () => true,
+  checkPermission: async () => true,
+  requestPermission: async () => {},
   start: async () => {},
   stop: async () => {},
 };

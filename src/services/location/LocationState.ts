@@ -15,3 +15,7 @@ export interface LocationState {
 export function canReceiveFixes({status}: LocationState): boolean {
   return status === 'waiting' || status === 'ready';
 }
+
+export function canReceivePreciseFixes(state: LocationState): boolean {
+  return canReceiveFixes(state) && !state.isApproximate;
+}

@@ -1,0 +1,52 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import styled from 'styled-components/native';
+
+import {BaseMap} from '@/components/BaseMap';
+import {color} from '@/constants/color';
+import {radius} from '@/constants/layout';
+import {
+  buildEndpointSource,
+  buildTrackSource,
+  getTrackCameraTarget,
+} from '@/map/routeShapes';
+import type {RoutePoint} from '@okolica/core/routes/route';
+
+const CAMERA_PADDING = {top: 36, right: 36, bottom: 36, left: 36};
+
+/** `points` must not be empty. */
+export function RouteMap({points}: {points: RoutePoint[]}) {
+  const {t} = useTranslation();
+  const camera = useMemo(
+    () => ({target: getTrackCameraTarget(points), padding: CAMERA_PADDING}),
+    [points],
+  );
+  const shapes = useMemo(
+    () => [
+      buildTrackSource('route', points),
+      ...points
+        .slice(0, 1)
+        .map(point => buildEndpointSource('route-start', point)),
+      ...points.slice(-1).map(point => buildEndpointSource('route-end', point)),
+    ],
+    [points],
+  );
+
+  return (
+    <Frame>
+      <BaseMap
+        accessibilityLabel={t('routes.detail.mapLabel')}
+        camera={camera}
+        shapes={shapes}
+      />
+    </Frame>
+  );
+}
+
+const Frame = styled.View`
+  min-height: 180px;
+  flex-grow: 1;
+  overflow: hidden;
+  border: 1px solid ${color.outline};
+  border-radius: ${radius.control}px;
+`;
