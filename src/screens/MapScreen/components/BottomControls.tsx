@@ -47,5 +47,6 @@ const Captions = styled.View`
 `;
 
 const Buttons = styled.View`
+  align-items: flex-end;
   gap: 8px;
 `;
