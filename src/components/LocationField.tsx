@@ -1,15 +1,13 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import styled from 'styled-components/native';
 
-import {color} from '@/constants/color';
-import {radius} from '@/constants/layout';
 import {useLocationRequest} from '@/hooks/useLocationRequest';
 import {usePlatform} from '@/platform/PlatformContext';
 import {type LatLon, isInsideArea} from '@okolica/core/geo/geometry';
 
 import {FormField} from './FormField';
+import {InlineMapFrame} from './InlineMapFrame';
 import {LocationFieldMap} from './LocationFieldMap';
 import {LocationFieldPicker} from './LocationFieldPicker';
 import {LocationStatusNotice} from './LocationStatusNotice';
@@ -63,14 +61,14 @@ export function LocationField({
   return (
     <Column $gap={8}>
       <FormField label={label} error={error}>
-        <MapFrame $hasError={error !== undefined}>
+        <InlineMapFrame $hasError={error !== undefined}>
           {!isPickerOpen && (
             <LocationFieldMap
               {...mapProps}
               onExpand={() => setIsPickerOpen(true)}
             />
           )}
-        </MapFrame>
+        </InlineMapFrame>
       </FormField>
       {isPickerOpen ? (
         <LocationFieldPicker
@@ -84,11 +82,3 @@ export function LocationField({
     </Column>
   );
 }
-
-const MapFrame = styled.View<{$hasError: boolean}>`
-  height: 156px;
-  overflow: hidden;
-  border: ${({$hasError}) =>
-    $hasError ? `2px solid ${color.danger}` : `1px solid ${color.outline}`};
-  border-radius: ${radius.control}px;
-`;

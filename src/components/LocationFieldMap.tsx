@@ -16,12 +16,12 @@ import type {LatLon} from '@okolica/core/geo/geometry';
 import {AppText} from './AppText';
 import {BaseMap} from './BaseMap';
 import {IconButton} from './IconButton';
+import {PIN_CAMERA_PADDING} from './InlineMapFrame';
 import {Pin} from './Pin';
 import {Column} from './Stack';
 
 /** Single buildings can be told apart from this zoom on. */
 const MIN_PIN_ZOOM = 16;
-const NO_PADDING = {top: 0, right: 0, bottom: 0, left: 0};
 
 export interface LocationFieldMapProps {
   label: string;
@@ -59,7 +59,7 @@ export function LocationFieldMap({
         ? {center: homeViewport.center, zoom: homeViewport.zoom}
         : {bounds: getBounds(boundary)};
     }
-    return {target: getTarget(), padding: NO_PADDING};
+    return {target: getTarget(), padding: PIN_CAMERA_PADDING};
   }, [lat, lon, store, boundary]);
 
   return (

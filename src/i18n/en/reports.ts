@@ -22,7 +22,7 @@ export const reports = {
     offline: 'It will be sent when you are online and the app is open.',
     nextAttempt: 'Attempt {{number}} of {{total}} at {{time}}.',
     resumesAt: 'It will be sent at {{time}}.',
-    sent: 'The municipality has your report. Quote its number if you get in touch.',
+    sent: 'The municipality received it as report {{serverId}}.',
   },
   errors: {
     noResponse: 'The municipal server is not responding.',
@@ -35,7 +35,6 @@ export const reports = {
       'The photo is no longer on your phone. Remove it from the report or add a new one.',
   },
   actions: {
-    finish: 'Finish',
     retry: 'Retry',
     sendNow: 'Send now',
     showOnMap: 'Show on the map',
@@ -50,6 +49,7 @@ export const reports = {
   },
   detail: {
     title: 'Report',
+    mapLabel: 'Map: location of the report',
     number: 'Number',
     createdAt: 'Created',
     sentAt: 'Date sent',

@@ -23,7 +23,7 @@ export const reports = {
       'Wyślemy po połączeniu z internetem, gdy aplikacja będzie otwarta.',
     nextAttempt: 'Próba {{number}} z {{total}} o {{time}}.',
     resumesAt: 'Wyślemy o {{time}}.',
-    sent: 'Zgłoszenie dotarło do urzędu. W kontakcie z urzędem podaj jego numer.',
+    sent: 'Zgłoszenie dotarło do urzędu i ma numer {{serverId}}.',
   },
   errors: {
     noResponse: 'Serwer urzędu nie odpowiada.',
@@ -36,7 +36,6 @@ export const reports = {
       'Zdjęcia nie ma już w telefonie. Usuń je ze zgłoszenia lub dodaj nowe.',
   },
   actions: {
-    finish: 'Dokończ',
     retry: 'Ponów',
     sendNow: 'Wyślij teraz',
     showOnMap: 'Pokaż na mapie',
@@ -51,6 +50,7 @@ export const reports = {
   },
   detail: {
     title: 'Zgłoszenie',
+    mapLabel: 'Mapa: miejsce zgłoszenia',
     number: 'Numer',
     createdAt: 'Utworzono',
     sentAt: 'Data wysłania',
