@@ -24,12 +24,10 @@ export function getNumberRules(
   const numberWithoutFlat = number.replace(/\/[^/]+$/, '');
   const addressRules = [
     ...plotRules,
-    ...[
-      ` ${numberWithoutFlat} `,
-      ` ${number}-`,
-      `-${number} `,
-      `/${number} `,
-    ].map(substring => ({substring, cost: COST.numberPart})),
+    {substring: ` ${numberWithoutFlat} `, cost: COST.numberPart},
+    {substring: ` ${number}-`, cost: COST.numberPart},
+    {substring: `-${number} `, cost: COST.numberPrefix},
+    {substring: `/${number} `, cost: COST.numberPrefix},
   ];
 
   return {

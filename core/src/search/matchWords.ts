@@ -46,8 +46,9 @@ export function matchWords(
 ): WordCosts {
   const costs: WordCosts = new Map();
   const stem = getStem(text);
-  const wordsWithStem = words.filter(word => word.startsWith(stem));
-  const completions = wordsWithStem.filter(word => word.startsWith(text));
+  const firstLetters = text.slice(0, 3);
+  const similarWords = words.filter(word => word.startsWith(firstLetters));
+  const completions = similarWords.filter(word => word.startsWith(text));
 
   // From the highest cost to the lowest, so that the best reading of a word is kept.
   if (
@@ -60,10 +61,12 @@ export function matchWords(
       costs.set(word, isWholeWord ? COST.typo : COST.typoInPrefix);
     }
   }
-  wordsWithStem
+  similarWords
     .filter(word => isFormOfStem(word, stem))
     .forEach(word => costs.set(word, COST.otherWordForm));
-  completions.forEach(word => costs.set(word, COST.wordPrefix));
+  completions.forEach(word =>
+    costs.set(word, type === 'number' ? COST.numberPrefix : COST.wordPrefix),
+  );
   getSynonyms(text).forEach(word =>
     costs.set(isNumberToken(word) ? toTag(word) : word, COST.synonym),
   );

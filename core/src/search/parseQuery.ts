@@ -22,15 +22,16 @@ const PLOT_ID_PREFIX_PATTERN =
 const PRECINCT_PATTERN = /\b(?:obr(?:eb|ebie)? |(?=0\d{3}))(\d{1,4})(?= |$)/;
 const SHEET_PATTERN = /\b(?:ar|ark|arkusz|am|km)(?: mapy)? (\d+)(?= |$)/;
 const FLAT_PATTERN =
-  /(\d[a-z]?)(?: ?m| lok| lokal| mieszk[a-z]*)(?: \d+[a-z]?(?= |$))/;
-/** "i", "w" and "z" are words, and "m" starts a flat number. */
-const HOUSE_LETTER_PATTERN = /(\d) ([a-hj-ln-v])(?= |$)/;
+  /(\d[a-z]?)(?:(?: ?m| kl| klatka| lok| lokal| mieszk| mieszkani[ae]) \d+[a-z]?)+(?= |$)/;
+/** "i" and "z" are words, and "m" starts a flat number. */
+const HOUSE_LETTER_PATTERN = /(\d) ([a-hj-ln-y])(?= |$)/;
 const UNFINISHED_DATE_PATTERN = /^\d+ [a-z]$/;
 const POSTCODE_PATTERN = /^\d{2}-\d{3}$/;
 
-/** A lone token is kept, since it can be the start of a name: "ul" of "Ułanów". */
-function removeWords(tokens: string[], words: Set<string>): string[] {
-  return tokens.length > 1 ? tokens.filter(token => !words.has(token)) : tokens;
+/** When nothing else is left the last token stays, since it can be the start of a name: "ul. Na". */
+function removeFillerWords(tokens: string[]): string[] {
+  const otherTokens = tokens.filter(token => !FILLER_WORDS.has(token));
+  return otherTokens.length > 0 ? otherTokens : tokens.slice(-1);
 }
 
 /** Joins "12 a" and removes the flat number, but leaves "11 l", the start of "11 Listopada". */
@@ -40,28 +41,33 @@ function normalizeHouseNumber(text: string): string {
     : text.replace(HOUSE_LETTER_PATTERN, '$1$2').replace(FLAT_PATTERN, '$1');
 }
 
-function isOptionalToken(token: string): boolean {
-  return isNumberToken(token)
-    ? POSTCODE_PATTERN.test(token)
-    : token.length === 1 || OPTIONAL_WORDS.has(token);
-}
-
-function createTerms(tokens: string[]): QueryTerm[] {
-  const hasRequiredWord = tokens.some(
-    token => !isNumberToken(token) && !isOptionalToken(token),
+function createTerms(
+  tokens: string[],
+  townWord: string | undefined,
+): QueryTerm[] {
+  const terms = tokens.map((text): QueryTerm =>
+    isNumberToken(text)
+      ? {text, type: 'number', isOptional: POSTCODE_PATTERN.test(text)}
+      : {
+          text,
+          type: 'word',
+          isOptional:
+            text.length === 1 || text === townWord || OPTIONAL_WORDS.has(text),
+        },
   );
-  return tokens.map(token => ({
-    text: token,
-    type: isNumberToken(token) ? 'number' : 'word',
-    isOptional: hasRequiredWord && isOptionalToken(token),
-  }));
+  const hasRequiredWord = terms.some(
+    term => term.type === 'word' && !term.isOptional,
+  );
+  return hasRequiredWord
+    ? terms
+    : terms.map(term => ({...term, isOptional: false}));
 }
 
 export function parseQuery(query: string): ParsedQuery {
   const [, unit, precinctNumber, sheetNumber] =
     PLOT_ID_PREFIX_PATTERN.exec(query) ?? [];
   const tokens = tokenizeText(query.replace(PLOT_ID_PREFIX_PATTERN, ' '));
-  const text = removeWords(tokens, FILLER_WORDS).join(' ');
+  const text = removeFillerWords(tokens).join(' ');
 
   const scopeTerms = getPlotTokens({
     unit,
@@ -72,14 +78,20 @@ export function parseQuery(query: string): ParsedQuery {
     type: 'plotScope',
     isOptional: false,
   }));
+  // "dz" alone can be the start of a name.
   const isPlotQuery =
     scopeTerms.length > 0 ||
-    removeWords(tokens, PLOT_WORDS).length < tokens.length;
+    (tokens.length > 1 && tokens.some(token => PLOT_WORDS.has(token)));
   const otherTokens = normalizeHouseNumber(
     text.replace(PRECINCT_PATTERN, '').replace(SHEET_PATTERN, ''),
   )
     .split(' ')
     .filter(token => token !== '' && !(isPlotQuery && PLOT_WORDS.has(token)));
+  // Only some institutions have "w Lublinie" in their name.
+  const townWord = / we? ([a-z]+)$/.exec(tokens.join(' '))?.[1];
 
-  return {terms: [...scopeTerms, ...createTerms(otherTokens)], isPlotQuery};
+  return {
+    terms: [...scopeTerms, ...createTerms(otherTokens, townWord)],
+    isPlotQuery,
+  };
 }

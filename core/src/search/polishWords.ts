@@ -4,7 +4,9 @@ function splitWords(text: string): string[] {
 
 /** Say nothing about which item is meant. */
 export const FILLER_WORDS = new Set(
-  splitWords('ul ulica ulicy nr numer ew ewid ewidencyjna ewidencyjny'),
+  splitWords(
+    'ul ulica ulicy w we na przy gm nr numer ew ewid ewidencyjna ewidencyjny',
+  ),
 );
 
 /** Limit a query to plots. */
@@ -41,10 +43,7 @@ const TITLES = [
 ].map(splitWords);
 
 /** An item that lacks one of these can still match. */
-export const OPTIONAL_WORDS = new Set([
-  ...TITLES.flat(),
-  ...splitWords('na we przy gm polska'),
-]);
+export const OPTIONAL_WORDS = new Set([...TITLES.flat(), 'polska']);
 
 const SYNONYM_SETS = [
   ...TITLES,
@@ -70,9 +69,9 @@ const ENDING = '(?:i?ego|i?ej|ie|[aeiouy])';
 const STEM_PATTERN = new RegExp(`^([a-z]{4,}?)${ENDING}$`);
 const SUFFIX_PATTERN = new RegExp(`^(?:ow)?${ENDING}?$`);
 
-/** `word` without its case ending. Short words and numbers stay whole. */
+/** `word` without its case ending, or without the "e" that "zamek" loses in "zamku". Short words stay whole. */
 export function getStem(word: string): string {
-  return STEM_PATTERN.exec(word)?.[1] ?? word;
+  return STEM_PATTERN.exec(word)?.[1] ?? word.replace(/(...)ek$/, '$1k');
 }
 
 /** True for another case of `stem` ("policj": "policji") and for its adjective ("poczt": "pocztowy"). */

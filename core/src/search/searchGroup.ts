@@ -1,6 +1,7 @@
 import {z} from 'zod';
 
 import {parsePlotId} from './plotId';
+import {FILLER_WORDS} from './polishWords';
 import {type SearchItem, searchKindSchema} from './searchItem';
 import {splitItem} from './splitItem';
 import {convertRomanNumerals, getAcronyms, getPlotTokens, toTag} from './tags';
@@ -32,6 +33,10 @@ function getNameWords(item: SearchItem, name: string): string[] {
   ];
 }
 
+function getContextWords(context: string): string[] {
+  return tokenizeText(context).filter(token => !FILLER_WORDS.has(token));
+}
+
 /** Takes the items one at a time, so that a phone can build its groups during the download. */
 export function createGroupBuilder() {
   const groups: SearchGroup[] = [];
@@ -47,7 +52,7 @@ export function createGroupBuilder() {
       const group = {
         kind: item.kind,
         nameWords: getNameWords(item, name),
-        contextWords: item.kind === 'plot' ? [] : tokenizeText(context),
+        contextWords: item.kind === 'plot' ? [] : getContextWords(context),
         firstItemIndex: itemCount,
         numbers: ' ',
       };

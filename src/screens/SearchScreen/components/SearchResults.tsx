@@ -1,0 +1,69 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import {useTranslation} from 'react-i18next';
+
+import type {SearchQuery} from '@/api/searchApi';
+import {EmptyState} from '@/components/EmptyState';
+import {ScreenBody} from '@/components/ScreenBody';
+import {SkeletonList} from '@/components/SkeletonList';
+import type {SearchItem} from '@okolica/core/search/searchItem';
+
+import {useSearchResults} from '../hooks/useSearchResults';
+import {OutdatedNotice} from './OutdatedNotice';
+import {ResultList} from './ResultList';
+import {SearchUnavailable} from './SearchUnavailable';
+
+interface SearchResultsProps {
+  query: SearchQuery;
+  onSelect: (item: SearchItem) => void;
+  onClearFilter: () => void;
+}
+
+export function SearchResults({
+  query,
+  onSelect,
+  onClearFilter,
+}: SearchResultsProps) {
+  const {t} = useTranslation();
+  const {data, isError, refetch} = useSearchResults(query);
+
+  if (!data) {
+    return (
+      <ScreenBody>
+        {isError ? (
+          <SearchUnavailable onRetry={() => void refetch()} />
+        ) : (
+          <SkeletonList rowCount={6} />
+        )}
+      </ScreenBody>
+    );
+  }
+
+  const notice = data.isFromCache ? <OutdatedNotice /> : null;
+  if (data.items.length === 0) {
+    return (
+      <ScreenBody>
+        {notice}
+        <EmptyState
+          icon={SearchX}
+          title={t('search.empty.title')}
+          description={t(`search.empty.${query.kind ?? 'all'}`)}
+          action={
+            query.kind && {
+              label: t('search.empty.searchAll'),
+              onPress: onClearFilter,
+            }
+          }
+        />
+      </ScreenBody>
+    );
+  }
+
+  return (
+    <ResultList
+      items={data.items}
+      query={data.query}
+      header={notice}
+      onSelect={onSelect}
+    />
+  );
+}
