@@ -13,8 +13,10 @@ export const COST = {
 
   /** "12" for plot 12/1 or house 12-14, and "12/3" for flat 3 of house 12. */
   numberPart: 2,
-  /** "12" for 12A or 120, and for the corner house 10/12. */
+  /** "12" for 12A or 120. */
   numberPrefix: 6,
+  /** "12" for house 10-12 or the corner house 10/12. */
+  secondNumber: 7,
   /** Added so that "3 Maja 1" is house 1 before it is house 3 of "1 Maja". */
   numberBeforeName: 7,
   /** Added so that a number alone is a plot before it is a house. */

@@ -26,8 +26,8 @@ export function getNumberRules(
     ...plotRules,
     {substring: ` ${numberWithoutFlat} `, cost: COST.numberPart},
     {substring: ` ${number}-`, cost: COST.numberPart},
-    {substring: `-${number} `, cost: COST.numberPrefix},
-    {substring: `/${number} `, cost: COST.numberPrefix},
+    {substring: `-${number} `, cost: COST.secondNumber},
+    {substring: `/${number} `, cost: COST.secondNumber},
   ];
 
   return {
