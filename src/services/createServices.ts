@@ -23,6 +23,7 @@ export function createServices(platform: Platform) {
   const location = createLocationService(dependencies);
 
   return {
+    apiClient,
     i18n,
     settings,
     location,
