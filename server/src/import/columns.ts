@@ -10,43 +10,39 @@ export type ColumnMapping = Map<string, number>;
 /** Column names by field, from `--field`. */
 export type FieldOverrides = Record<string, string>;
 
+/** Returns the indexes of the columns that match the best of `aliases`. */
+type FindColumns = (aliases: string[]) => number[];
+
+const MIN_TRUNCATED_NAME_LENGTH = 7;
+
 /** Drops case, diacritics, punctuation and a bracketed remark: "Szerokość (WGS84)" becomes "szerokosc". */
 function normalizeName(name: string): string {
   return foldText(name).replace(/[([].*[)\]]|[^a-z0-9]/g, '');
 }
 
-/** A Shapefile cuts names to 10 bytes, or to 9 where the tenth would split a letter. */
-function isTruncatedAlias(column: string, alias: string): boolean {
-  return (
-    [9, 10].includes(Buffer.byteLength(column)) &&
-    normalizeName(column).length >= 7 &&
-    normalizeName(alias).startsWith(normalizeName(column))
-  );
-}
+function createColumnFinder(columns: string[]): FindColumns {
+  const candidates = columns.map((column, index) => {
+    const name = normalizeName(column);
+    // A Shapefile cuts names to 10 bytes, and a Polish letter takes one or two.
+    const canBeTruncated =
+      column.length <= 10 &&
+      Buffer.byteLength(column) >= 9 &&
+      name.length >= MIN_TRUNCATED_NAME_LENGTH;
+    return {index, name, canBeTruncated};
+  });
 
-function findIndexes(
-  columns: string[],
-  isMatch: (column: string) => boolean,
-): number[] {
-  return columns.flatMap((column, index) => (isMatch(column) ? [index] : []));
-}
-
-/** Returns the indexes of the columns that match the best of `aliases`. */
-function findAliasIndexes(columns: string[], aliases: string[]): number[] {
-  const matches = aliases.flatMap(alias => [
-    findIndexes(
-      columns,
-      column => normalizeName(column) === normalizeName(alias),
-    ),
-    findIndexes(columns, column => isTruncatedAlias(column, alias)),
-  ]);
-  return matches.find(indexes => indexes.length > 0) ?? [];
-}
-
-function findOverrideIndexes(columns: string[], name: string): number[] {
-  return columns.includes(name)
-    ? findIndexes(columns, column => column === name)
-    : findAliasIndexes(columns, [name]);
+  return aliases => {
+    const matchesByRank = aliases
+      .map(normalizeName)
+      .flatMap(alias => [
+        candidates.filter(({name}) => name === alias),
+        candidates.filter(
+          ({name, canBeTruncated}) => canBeTruncated && alias.startsWith(name),
+        ),
+      ]);
+    const bestMatches = matchesByRank.find(matches => matches.length > 0) ?? [];
+    return bestMatches.map(({index}) => index);
+  };
 }
 
 export function getAliases(dataset: Dataset): FieldAliases {
@@ -58,10 +54,11 @@ export function countKnownColumns(
   dataset: Dataset,
   overrides: FieldOverrides,
 ): number {
+  const findColumns = createColumnFinder(columns);
   return [
     ...Object.values(getAliases(dataset)),
     ...Object.values(overrides).map(name => [name]),
-  ].filter(aliases => findAliasIndexes(columns, aliases).length > 0).length;
+  ].filter(aliases => findColumns(aliases).length > 0).length;
 }
 
 export function mapColumns(
@@ -69,12 +66,14 @@ export function mapColumns(
   dataset: Dataset,
   overrides: FieldOverrides,
 ): ColumnMapping {
+  const findColumns = createColumnFinder(columns);
   const mapping: ColumnMapping = new Map();
   for (const [field, aliases] of Object.entries(getAliases(dataset))) {
     const override = overrides[field];
-    const indexes = override
-      ? findOverrideIndexes(columns, override)
-      : findAliasIndexes(columns, aliases);
+    const indexes =
+      override && columns.includes(override)
+        ? [columns.indexOf(override)]
+        : findColumns(override ? [override] : aliases);
     if (indexes.length > 1) {
       const names = indexes.map(index => `"${columns[index]}"`).join(' and ');
       throw new OperatorError(

@@ -34,7 +34,6 @@ export async function publishRows(
     from (select *, row_number() over (order by row_number) as position from staged_rows) as staged,
       jsonb_populate_record(null::${target}, jsonb_build_object('id', position) || record) as fields
   `.execute(transaction);
-  await sql`analyze ${target}`.execute(transaction);
 
   await sql`
     insert into imports values (${datasetName}, gen_random_uuid(), clock_timestamp())

@@ -1,4 +1,5 @@
 import {sql} from 'kysely';
+import {Readable} from 'node:stream';
 
 import type {Database} from '../database/database';
 import {RowError} from './RowError';
@@ -10,6 +11,21 @@ const BATCH_SIZE = 2000;
 
 /** The type argument of st_collectionextract. */
 const GEOMETRY_TYPE_CODES = {point: 1, polygon: 3};
+
+async function* groupIntoBatches(
+  rows: AsyncIterable<ParsedRow>,
+): AsyncGenerator<ParsedRow[]> {
+  const batch: ParsedRow[] = [];
+  for await (const row of rows) {
+    if (batch.length === BATCH_SIZE) {
+      yield batch.splice(0);
+    }
+    batch.push(row);
+  }
+  if (batch.length > 0) {
+    yield batch;
+  }
+}
 
 /** Cadastral rings often touch or cross themselves. st_makevalid keeps their outline, and leaves a valid geometry as it is. */
 async function insertBatch(
@@ -36,22 +52,23 @@ export async function stageRows(
   dataset: Dataset,
   onProgress?: (rowCount: number) => void,
 ): Promise<number> {
+  // The cost estimates of PostGIS trigger JIT compilation, which takes longer than these queries.
+  await sql`set local jit = off`.execute(transaction);
   await sql`
     create temporary table staged_rows (row_number integer, record jsonb, area geometry, location geometry)
     on commit drop
   `.execute(transaction);
 
-  const batch: ParsedRow[] = [];
+  // The stream reads the next batch while the database inserts this one.
+  const batches: AsyncIterable<ParsedRow[]> = Readable.from(
+    groupIntoBatches(rows),
+  );
   let rowCount = 0;
-  for await (const row of rows) {
-    batch.push(row);
-    rowCount += 1;
-    if (batch.length === BATCH_SIZE) {
-      await insertBatch(transaction, batch.splice(0), dataset);
-      onProgress?.(rowCount);
-    }
+  for await (const batch of batches) {
+    await insertBatch(transaction, batch, dataset);
+    rowCount += batch.length;
+    onProgress?.(rowCount);
   }
-  await insertBatch(transaction, batch, dataset);
   return rowCount;
 }
 

@@ -5,10 +5,10 @@ import type {Database} from '../database/database';
 
 export interface Publication {
   version: string;
-  /** The time of the latest import, or null before the first. */
-  publishedAt: string | null;
   items: SearchItem[];
 }
+
+type ItemRow = Record<string, unknown>;
 
 const COMMON_COLUMNS = sql`
   round(st_y(location)::numeric, 7)::float8 as lat,
@@ -17,13 +17,13 @@ const COMMON_COLUMNS = sql`
 `;
 
 const ITEM_QUERIES = [
-  sql`
+  sql<ItemRow>`
     select 'poi-' || id as id, 'poi' as kind, name as label, coalesce(district, '') as subtitle,
       ${COMMON_COLUMNS}, category, address, phone, website, opening_hours as "openingHours"
     from public_points join imports on dataset = 'public-points'
     order by public_points.id
   `,
-  sql`
+  sql<ItemRow>`
     select 'a-' || id as id, 'address' as kind,
       coalesce(street, locality) || ' ' || house_number as label,
       coalesce(district, locality, '') as subtitle,
@@ -31,7 +31,7 @@ const ITEM_QUERIES = [
     from addresses join imports on dataset = 'addresses'
     order by addresses.id
   `,
-  sql`
+  sql<ItemRow>`
     select id, 'plot' as kind, number as label, precinct as subtitle,
       ${COMMON_COLUMNS}, st_asgeojson(area, 7)::json as polygon
     from plots join imports on dataset = 'plots'
@@ -54,27 +54,23 @@ export async function readPublicationVersion(
   return version;
 }
 
-async function readPublishedAt(database: Database): Promise<string | null> {
-  const latestImport = await database
-    .selectFrom('imports')
-    .select('imported_at')
-    .orderBy('imported_at', 'desc')
-    .executeTakeFirst();
-  return latestImport?.imported_at.toISOString() ?? null;
+/** An item leaves out its null fields, except `polygon`. */
+function toSearchItem(row: ItemRow): SearchItem {
+  const item: ItemRow = {};
+  for (const field in row) {
+    if (row[field] !== null) {
+      item[field] = row[field];
+    }
+  }
+  item.polygon ??= null;
+  return item as SearchItem;
 }
 
 async function readItems(database: Database): Promise<SearchItem[]> {
-  const items: SearchItem[] = [];
-  for (const query of ITEM_QUERIES) {
-    const {rows} = await sql<{item: SearchItem}>`
-      select json_strip_nulls(to_json(item)) as item from (${query}) as item
-    `.execute(database);
-    for (const {item} of rows) {
-      item.polygon ??= null;
-      items.push(item);
-    }
-  }
-  return items;
+  const results = await Promise.all(
+    ITEM_QUERIES.map(query => query.execute(database)),
+  );
+  return results.flatMap(({rows}) => rows.map(toSearchItem));
 }
 
 /** Reads from one snapshot, so an import that commits meanwhile is wholly left out. */
@@ -84,7 +80,6 @@ export function readPublication(database: Database): Promise<Publication> {
     .setIsolationLevel('repeatable read')
     .execute(async transaction => ({
       version: await readPublicationVersion(transaction),
-      publishedAt: await readPublishedAt(transaction),
       items: await readItems(transaction),
     }));
 }

@@ -35,16 +35,16 @@ async function copyAsUtf8(
   filePath: string,
   {encoding, workspace}: SourceOptions,
 ): Promise<string> {
-  async function* readWithoutXmlDeclaration() {
+  async function* readWithoutDeclaredEncoding() {
     for await (const chunk of readText(filePath, encoding)) {
-      yield chunk.replace(/^\s*<\?xml [^>]*>/, '');
+      yield chunk.replace(/^\s*<\?xml [^>]*>/, '<?xml version="1.0"?>');
     }
   }
   const copyPath = path.join(
     await workspace.createDirectory(),
     path.basename(filePath),
   );
-  await writeFile(copyPath, readWithoutXmlDeclaration());
+  await writeFile(copyPath, readWithoutDeclaredEncoding());
   return copyPath;
 }
 

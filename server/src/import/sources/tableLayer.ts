@@ -1,6 +1,6 @@
 import type {SourceLayer, SourceOptions, SourceRow} from './SourceLayer';
 
-const MAX_HEADER_ROW_NUMBER = 50;
+const MAX_HEADER_ROW_NUMBER = 30;
 
 /** Makes a layer of a table whose header is the first row with the most known column names. */
 export async function createTableLayer(
@@ -9,12 +9,12 @@ export async function createTableLayer(
   {countKnownColumns}: SourceOptions,
 ): Promise<SourceLayer> {
   let header: SourceRow = {rowNumber: 0, cells: []};
+  let headerScore = -1;
   for await (const row of readAllRows(MAX_HEADER_ROW_NUMBER)) {
-    if (
-      !header.cells.some(Boolean) ||
-      countKnownColumns(row.cells) > countKnownColumns(header.cells)
-    ) {
+    const score = row.cells.some(Boolean) ? countKnownColumns(row.cells) : -1;
+    if (score > headerScore) {
       header = row;
+      headerScore = score;
     }
   }
 
@@ -25,7 +25,7 @@ export async function createTableLayer(
   return {
     name,
     rowNoun: 'row',
-    isEmpty: !header.cells.some(Boolean),
+    isEmpty: header.cells.length === 0,
     columns: header.cells,
     async *readRows() {
       for await (const row of readAllRows()) {
