@@ -1,3 +1,12 @@
-const {getDefaultConfig} = require('@react-native/metro-config');
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+const rootPattern = __dirname.replace(/\W/g, '\\$&');
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: {
+    // Native builds and tests write thousands of files that Metro would otherwise watch.
+    blockList: new RegExp(
+      String.raw`^${rootPattern}[/\\](android|ios|build(?![/\\]municipality))[/\\]`,
+    ),
+  },
+});
