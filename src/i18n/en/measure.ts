@@ -1,1 +1,14 @@
-export const measure = {};
+export const measure = {
+  length: 'Length',
+  area: 'Area',
+  perimeter: 'Perimeter',
+  totalLength: 'Total length',
+  undo: 'Undo',
+  clear: 'Clear',
+  saveAsPlace: 'Save as place',
+  addFirstVertex: 'Tap the map to start measuring.',
+  addVertices_one: 'Add {{count}} more point.',
+  addVertices_other: 'Add {{count}} more points.',
+  selfIntersecting:
+    'The outline crosses itself, so the area cannot be calculated. Undo the last point.',
+};

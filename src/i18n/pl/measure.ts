@@ -1,1 +1,15 @@
-export const measure = {};
+export const measure = {
+  length: 'Długość',
+  area: 'Powierzchnia',
+  perimeter: 'Obwód',
+  totalLength: 'Łączna długość',
+  undo: 'Cofnij',
+  clear: 'Wyczyść',
+  saveAsPlace: 'Zapisz jako miejsce',
+  addFirstVertex: 'Dotknij mapy, aby zacząć pomiar.',
+  addVertices_one: 'Dodaj jeszcze {{count}} punkt.',
+  addVertices_few: 'Dodaj jeszcze {{count}} punkty.',
+  addVertices_many: 'Dodaj jeszcze {{count}} punktów.',
+  selfIntersecting:
+    'Boki się przecinają, więc nie da się obliczyć powierzchni. Cofnij ostatni punkt.',
+};
