@@ -1,16 +1,18 @@
 import {OperatorError} from '../OperatorError';
 import type {Database} from '../database/database';
 import type {DatasetName} from '../search/tables';
+import {checkStagedRows} from './checkStagedRows';
 import {type FieldOverrides, countKnownColumns} from './columns';
 import {DATASETS} from './datasets/datasets';
-import {describeGeoreference, locateRows} from './locateRows';
+import {describeGeoreference} from './georeferenceMessages';
+import {locateRows} from './locateRows';
 import {parseRows} from './parseRows';
 import {publishRows} from './publishRows';
 import {POLAND, findPublishedRegion} from './regions';
 import {type MappedLayer, selectLayer} from './selectLayer';
 import {openSource} from './sources/openSource';
 import {runInWorkspace} from './sources/workspace';
-import {assertUniqueIds, assertValidGeometries, stageRows} from './stagedRows';
+import {stageRows} from './stageRows';
 
 export interface ImportOptions {
   fields?: FieldOverrides;
@@ -49,8 +51,7 @@ async function importLayer(
       `the file is empty: it has columns but no ${dataset.nouns.many}.`,
     );
   }
-  await assertValidGeometries(transaction, layer, dataset);
-  await assertUniqueIds(transaction, layer);
+  await checkStagedRows(transaction, layer, dataset);
 
   const region =
     datasetName === 'boundary'

@@ -1,7 +1,12 @@
 import {OperatorError} from '../OperatorError';
 import type {Database} from '../database/database';
 import {RowError} from './RowError';
-import {KNOWN_SRIDS, formatCrs} from './coordinateSystems';
+import {KNOWN_SRIDS} from './coordinateSystems';
+import {
+  describeGeoreference,
+  formatFieldOptions,
+  suggestFix,
+} from './georeferenceMessages';
 import {
   type Coverage,
   type Georeference,
@@ -11,24 +16,14 @@ import {
 } from './regions';
 import type {MappedLayer} from './selectLayer';
 
-export type Placement = Georeference & Coverage;
+type Placement = Georeference & Coverage;
 
-export interface StagedLayer {
+interface StagedLayer {
   transaction: Database;
   layer: MappedLayer;
   rowCount: number;
   /** Where most rows must lie. */
   region: Region;
-}
-
-export function describeGeoreference(
-  {srid, isNorthingFirst}: Georeference,
-  {geometrySource: {pair, isAxisOrderCertain}}: MappedLayer,
-): string {
-  if (pair && (isNorthingFirst || !isAxisOrderCertain)) {
-    return `${formatCrs(srid)} with ${isNorthingFirst ? pair.east : pair.north} pointing north`;
-  }
-  return `${formatCrs(srid)}${isNorthingFirst ? ' with the axes swapped' : ''}`;
 }
 
 /** Returns the georeferences under which at least half of the rows lie in the region. */
@@ -48,20 +43,6 @@ async function findPlacements(
     }
   }
   return placements;
-}
-
-function suggestFix(placement: Placement, layer: MappedLayer): string {
-  const {pair, isAxisOrderCertain} = layer.geometrySource;
-  const finding = `It would fit as ${describeGeoreference(placement, layer)}`;
-  if (!placement.isNorthingFirst || !isAxisOrderCertain) {
-    return `${finding}: pass --crs EPSG:${placement.srid}.`;
-  }
-  if (!pair) {
-    return `${finding}: export it with the easting or longitude first.`;
-  }
-  const getColumn = (field: string) =>
-    layer.columns[layer.mapping.get(field) ?? -1];
-  return `${finding}: pass --field "${pair.north}=${getColumn(pair.east)}" --field "${pair.east}=${getColumn(pair.north)}".`;
 }
 
 async function explainMisplacement(
@@ -98,7 +79,7 @@ export async function locateRows(
   // GML has a conventional order, which comes first. Columns named X and Y have none.
   if (otherPlacement && pair) {
     throw new OperatorError(
-      `the data lies in ${region.name} whether X points north or east. Pass --field northing=X --field easting=Y for surveyors' coordinates, or --field easting=X --field northing=Y for a GIS export.`,
+      `the data lies in ${region.name} whether X points north or east. Pass ${formatFieldOptions({northing: 'x', easting: 'y'}, layer)} for surveyors' coordinates, or ${formatFieldOptions({easting: 'x', northing: 'y'}, layer)} for a GIS export.`,
     );
   }
 

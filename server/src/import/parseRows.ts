@@ -2,7 +2,7 @@ import type {z} from 'zod';
 
 import {RowError} from './RowError';
 import type {Dataset, DatasetRecord} from './datasets/Dataset';
-import type {MappedLayer} from './selectLayer';
+import {type MappedLayer, getColumnName} from './selectLayer';
 import type {SourceRow} from './sources/SourceLayer';
 
 export interface ParsedRow {
@@ -18,23 +18,26 @@ const EMPTY_VALUE = /^([-–—]*|brak|b\/d|#?n\/a|null|<null>)$/i;
 /** EGiB and PRG files keep superseded versions of a feature, with an end date in one of these columns. */
 const END_DATE_COLUMN = /^koniec(Wersj[ai])?Obiektu?$/;
 
+/** Soft hyphens, direction marks and the like, but not the joiner that an emoji needs. */
+const INVISIBLE_CHARACTERS = /(?!\u200d)\p{Cf}/gu;
+
 const MAX_QUOTED_LENGTH = 60;
 
 function cleanCell(cell = ''): string | undefined {
   const text = cell
     .normalize()
-    .replace(/\p{Cf}/gu, '')
+    .replace(INVISIBLE_CHARACTERS, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
   return EMPTY_VALUE.test(text) ? undefined : text;
 }
 
 function describeValue(
-  {columns, mapping}: MappedLayer,
+  layer: MappedLayer,
   field: string,
   value: string | undefined,
 ): string {
-  const column = columns[mapping.get(field) ?? -1] ?? field;
+  const column = getColumnName(layer, field);
   return [
     field,
     column !== field && `(column "${column}")`,

@@ -16,6 +16,13 @@ export interface MappedLayer extends SourceLayer {
   geometrySource: GeometrySource;
 }
 
+export function getColumnName(
+  {columns, mapping}: MappedLayer,
+  field: string,
+): string {
+  return columns[mapping.get(field) ?? -1] ?? field;
+}
+
 function formatNames(names: string[]): string {
   return names
     .filter(Boolean)

@@ -65,11 +65,14 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
   `.execute(database);
 
-  // Returns null for text that is neither WKT nor hexadecimal WKB, so that an import can name the row.
+  // Reads WKT or hexadecimal WKB. Bad syntax or a NaN vertex gives null, so that an import can name the row.
   await sql`
     create function parse_geometry(source text) returns geometry language plpgsql immutable strict as $$
+    declare
+      parsed geometry;
     begin
-      return st_setsrid(st_curvetoline(st_force2d(source::geometry)), 0);
+      parsed := st_setsrid(st_curvetoline(st_force2d(source::geometry)), 0);
+      return case when st_perimeter(parsed) < 'infinity' then parsed end;
     exception when others then
       return null;
     end $$

@@ -8,6 +8,13 @@ export type FieldAliases = Record<string, string[]>;
 /** A table row without its geometry. */
 export type DatasetRecord = Record<string, string | undefined>;
 
+/** Fields whose values identify a row. */
+export interface UniqueKey {
+  fields: string[];
+  /** What the operator can do about a duplicate. */
+  advice: string;
+}
+
 export interface Dataset {
   table: Exclude<keyof SearchTables, 'imports'>;
   nouns: {one: string; many: string};
@@ -20,4 +27,5 @@ export interface Dataset {
   requiredFields: string[][];
   /** Takes the values of a row by field name. An empty cell is undefined. */
   recordSchema: z.ZodType<DatasetRecord>;
+  getUniqueKey?: (mappedFields: string[]) => UniqueKey | undefined;
 }

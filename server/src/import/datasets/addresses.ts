@@ -97,4 +97,13 @@ export const addresses: Dataset = {
       path: ['street'],
       message: 'is empty, and so is locality',
     }),
+  // Repeated house numbers tell an unrecognised street column from a village without streets.
+  getUniqueKey: mappedFields =>
+    mappedFields.includes('street')
+      ? undefined
+      : {
+          fields: ['locality', 'house_number'],
+          advice:
+            'If the file has streets, name their column with --field street=COLUMN.',
+        },
 };

@@ -32,7 +32,10 @@ export const plots: Dataset = {
   },
   requiredFields: [['id']],
   recordSchema: z
-    .object({id: textSchema, precinct: textSchema.default('')})
+    .object({
+      id: textSchema.transform(id => id.replace('.ar_', '.AR_')),
+      precinct: textSchema.default(''),
+    })
     .transform(({id, precinct}, context) => {
       const parts = parsePlotId(id);
       if (!parts) {
@@ -50,4 +53,8 @@ export const plots: Dataset = {
         precinct: isPrecinctNamed ? precinct : parts.precinctNumber,
       };
     }),
+  getUniqueKey: () => ({
+    fields: ['id'],
+    advice: 'A plot with several parts must be one MultiPolygon.',
+  }),
 };

@@ -1,8 +1,27 @@
+import {foldText} from '@okolica/core/text/foldText';
 import {z} from 'zod';
 
 import type {Dataset} from './Dataset';
 import {ADDRESS_ALIASES} from './addresses';
 import {textSchema} from './textSchema';
+
+/** The categories that have an icon in the app, with their folded Polish names. */
+const CATEGORIES = {
+  office: ['urzad', 'urzedy', 'administracja'],
+  education: ['edukacja', 'oswiata'],
+  health: ['zdrowie'],
+  culture: ['kultura'],
+  safety: ['bezpieczenstwo'],
+  sport: [],
+  transport: ['komunikacja'],
+};
+
+const categorySchema = textSchema.transform(text => {
+  const match = Object.entries(CATEGORIES).find(([category, names]) =>
+    [category, ...names].includes(foldText(text)),
+  );
+  return match?.[0] ?? text;
+});
 
 /** Keeps the first address of a list, and completes one that has no scheme. */
 const websiteSchema = textSchema
@@ -66,7 +85,7 @@ export const publicPoints: Dataset = {
   recordSchema: z
     .object({
       name: textSchema,
-      category: textSchema.optional(),
+      category: categorySchema.optional(),
       address: textSchema.optional(),
       street: textSchema.optional(),
       house_number: textSchema.optional(),

@@ -62,7 +62,7 @@ async function callGdal<Result>(
   const [firstError] = loggedErrors.splice(0);
   if (result === null || firstError) {
     throw new OperatorError(
-      `the file is damaged, or its format does not match its extension${firstError ? ` (${firstError})` : ''}.`,
+      `the content is not valid in the format that the extension names${firstError ? ` (${firstError})` : ''}.`,
     );
   }
   return result;

@@ -1,6 +1,7 @@
 import {writeFile} from 'node:fs/promises';
 import path from 'node:path';
 
+import {OperatorError} from '../../OperatorError';
 import type {SourceLayer, SourceOptions} from './SourceLayer';
 import {type GdalLayer, openGdalLayers} from './gdal';
 import {resolveGmlLinks} from './gmlLinks';
@@ -56,12 +57,31 @@ export async function openGeoPackage(
   return layers.map(layer => toSourceLayer(layer));
 }
 
+async function countGeoJsonGeometries(filePath: string): Promise<number> {
+  let count = 0;
+  let remainder = '';
+  for await (const chunk of readText(filePath)) {
+    const parts = (remainder + chunk).split(/"geometry"\s*:\s*\{/);
+    remainder = parts.pop() ?? '';
+    count += parts.length;
+  }
+  return count;
+}
+
 export async function openGeoJson(
   filePath: string,
   options: SourceOptions,
 ): Promise<SourceLayer[]> {
   const copyPath = await copyAsUtf8(filePath, options);
   const layers = await openGdalLayers(copyPath, [], options.workspace);
+  // GDAL skips a malformed feature without an error.
+  const skippedCount =
+    (await countGeoJsonGeometries(copyPath)) - (layers[0]?.featureCount ?? 0);
+  if (skippedCount > 0) {
+    throw new OperatorError(
+      `${skippedCount} of the features cannot be read. Each needs "type": "Feature" and finite coordinates.`,
+    );
+  }
   return layers.map(layer => toSourceLayer(layer));
 }
 

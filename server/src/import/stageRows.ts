@@ -2,10 +2,8 @@ import {sql} from 'kysely';
 import {Readable} from 'node:stream';
 
 import type {Database} from '../database/database';
-import {RowError} from './RowError';
 import type {Dataset} from './datasets/Dataset';
 import type {ParsedRow} from './parseRows';
-import type {SourceLayer} from './sources/SourceLayer';
 
 const BATCH_SIZE = 2000;
 
@@ -70,46 +68,4 @@ export async function stageRows(
     onProgress?.(rowCount);
   }
   return rowCount;
-}
-
-export async function assertValidGeometries(
-  transaction: Database,
-  {rowNoun}: SourceLayer,
-  {geometryType}: Dataset,
-): Promise<void> {
-  const {
-    rows: [invalidRow],
-  } = await sql<{row_number: number}>`
-    select row_number from staged_rows
-    where area is null or st_isempty(area) or geometrytype(area) = 'MULTIPOINT'
-    order by row_number limit 1
-  `.execute(transaction);
-  if (invalidRow) {
-    throw new RowError(
-      rowNoun,
-      invalidRow.row_number,
-      `geometry is not a valid ${geometryType}.`,
-    );
-  }
-}
-
-export async function assertUniqueIds(
-  transaction: Database,
-  {rowNoun}: SourceLayer,
-): Promise<void> {
-  const {
-    rows: [duplicate],
-  } = await sql<{id: string; first_row: number; last_row: number}>`
-    select record->>'id' collate "C" as id, min(row_number) as first_row, max(row_number) as last_row
-    from staged_rows where record ? 'id'
-    group by 1 having count(*) > 1
-    order by last_row limit 1
-  `.execute(transaction);
-  if (duplicate) {
-    throw new RowError(
-      rowNoun,
-      duplicate.last_row,
-      `id "${duplicate.id}" is a duplicate of ${rowNoun} ${duplicate.first_row}.`,
-    );
-  }
 }
