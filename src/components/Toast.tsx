@@ -2,7 +2,7 @@ import {useAtom} from 'jotai';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useEffect} from 'react';
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, Keyboard} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 
@@ -27,6 +27,10 @@ export function Toast() {
   useEffect(() => {
     if (!toast) {
       return undefined;
+    }
+    if (toast.kind === 'error') {
+      // An open keyboard would cover the toast.
+      Keyboard.dismiss();
     }
     AccessibilityInfo.announceForAccessibility(toast.text);
     const timer = setTimeout(

@@ -1,10 +1,11 @@
 import styled from 'styled-components/native';
 
+import {MapAttribution} from '@/components/MapAttribution';
 import {MAP_PADDING} from '@/constants/layout';
 
 import {useMapLayout} from '../hooks/useMapLayout';
+import {useLayerAttributions} from '../layers/useLayerAttributions';
 import {LocateButton} from '../location/LocateButton';
-import {Attribution} from './Attribution';
 import {CompassButton} from './CompassButton';
 import {ScaleBar} from './ScaleBar';
 
@@ -20,7 +21,7 @@ export function BottomControls() {
     <Container pointerEvents="box-none" style={{bottom: bottomInset}}>
       <Captions pointerEvents="none">
         <ScaleBar />
-        <Attribution />
+        <HomeMapAttribution />
       </Captions>
       <Buttons pointerEvents="box-none">
         <CompassButton />
@@ -28,6 +29,11 @@ export function BottomControls() {
       </Buttons>
     </Container>
   );
+}
+
+/** A component of its own, so that a change of opacity renders nothing else again. */
+function HomeMapAttribution() {
+  return <MapAttribution layerCredits={useLayerAttributions()} />;
 }
 
 const Container = styled.View`

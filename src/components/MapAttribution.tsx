@@ -1,18 +1,15 @@
 import styled from 'styled-components/native';
 
-import {AppText} from '@/components/AppText';
 import {color} from '@/constants/color';
 import {radius} from '@/constants/layout';
 import {usePlatform} from '@/platform/PlatformContext';
 
-import {useLayerAttributions} from '../layers/useLayerAttributions';
+import {AppText} from './AppText';
 
-export function Attribution() {
+/** Credits the base map and each of `layerCredits`. */
+export function MapAttribution({layerCredits = []}: {layerCredits?: string[]}) {
   const {municipality} = usePlatform();
-  const credits = new Set([
-    municipality.attribution,
-    ...useLayerAttributions(),
-  ]);
+  const credits = new Set([municipality.attribution, ...layerCredits]);
 
   return (
     <Container>
