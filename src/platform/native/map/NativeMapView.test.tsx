@@ -61,6 +61,17 @@ describe('events', () => {
     expect(onViewportChange).not.toHaveBeenCalled();
   });
 
+  it('reports no viewport for an event without bounds', async () => {
+    const onViewportChange = jest.fn();
+    const {emitEvent, loadStyle, setProps} = renderNativeMap();
+    await loadStyle();
+    setProps({onViewportChange});
+
+    emitEvent('regionDidChange', {center: [21, 52], zoom: 12, bearing: 0});
+
+    expect(onViewportChange).not.toHaveBeenCalled();
+  });
+
   it('disables every camera gesture of a static map', () => {
     const {nativeMap} = renderNativeMap({isStatic: true});
 

@@ -69,7 +69,8 @@ export function NativeMapView({
 
   function handleRegionDidChange({nativeEvent}: RegionEvent) {
     // Before the style has loaded, the map may still be at its default position, latitude 0 and longitude 0.
-    if (isStyleLoaded) {
+    // Contrary to the type, Android omits `bounds` when it cannot compute them.
+    if (isStyleLoaded && nativeEvent.bounds) {
       reportViewport(nativeEvent);
     }
   }
