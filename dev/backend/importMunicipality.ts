@@ -2,24 +2,24 @@ import path from 'node:path';
 
 import type {Database} from '@okolica/server/database/database';
 import {importFile} from '@okolica/server/import/importFile';
+import {DATASET_NAMES, type DatasetName} from '@okolica/server/search/tables';
 
-/** The boundary comes first, because the other files are checked against it. */
-const FILES = [
-  ['boundary', 'boundary.geojson'],
-  ['public-points', 'public-points.csv'],
-  ['addresses', 'addresses.csv'],
-  ['plots', 'plots.geojson'],
-] as const;
+export const MUNICIPALITY_FILES: Record<DatasetName, string> = {
+  boundary: 'boundary.geojson',
+  'public-points': 'public-points.csv',
+  addresses: 'addresses.csv',
+  plots: 'plots.geojson',
+};
 
 export async function importMunicipality(
   database: Database,
   municipalityDirectory: string,
 ): Promise<void> {
-  for (const [datasetName, fileName] of FILES) {
+  for (const datasetName of DATASET_NAMES) {
     await importFile(
       database,
       datasetName,
-      path.join(municipalityDirectory, fileName),
+      path.join(municipalityDirectory, MUNICIPALITY_FILES[datasetName]),
     );
   }
 }

@@ -6,7 +6,7 @@ import {parseCrs} from '../import/coordinateSystems';
 import type {Dataset} from '../import/datasets/Dataset';
 import {DATASETS} from '../import/datasets/datasets';
 import {type ImportSummary, importFile} from '../import/importFile';
-import type {DatasetName} from '../search/tables';
+import {DATASET_NAMES, type DatasetName} from '../search/tables';
 import {runWithMigratedDatabase} from './runWithDatabase';
 
 const PROGRESS_INTERVAL_ROWS = 10_000;
@@ -131,10 +131,11 @@ function createDatasetCommand(datasetName: DatasetName): Command {
 }
 
 export function createImportCommand(): Command {
-  return new Command('import')
-    .description('replace a published dataset with the content of a file')
-    .addCommand(createDatasetCommand('boundary'))
-    .addCommand(createDatasetCommand('public-points'))
-    .addCommand(createDatasetCommand('addresses'))
-    .addCommand(createDatasetCommand('plots'));
+  const command = new Command('import').description(
+    'replace a published dataset with the content of a file',
+  );
+  for (const datasetName of DATASET_NAMES) {
+    command.addCommand(createDatasetCommand(datasetName));
+  }
+  return command;
 }

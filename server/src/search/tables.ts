@@ -1,4 +1,12 @@
-export type DatasetName = 'boundary' | 'public-points' | 'addresses' | 'plots';
+/** The boundary comes first, because an import of the others is checked against it. */
+export const DATASET_NAMES = [
+  'boundary',
+  'public-points',
+  'addresses',
+  'plots',
+] as const;
+
+export type DatasetName = (typeof DATASET_NAMES)[number];
 
 /** A PostGIS geometry in WGS84. Queries read it through PostGIS functions. */
 type Geometry = string;
