@@ -42,6 +42,8 @@ export default defineConfig(({mode}) => {
     root: 'dev/preview',
     cacheDir: path.resolve('build/vite-cache'),
     logLevel: 'error',
+    // Honours __esModule as Metro does. The slider is CommonJS with a default export.
+    legacy: {inconsistentCjsInterop: true},
     define,
     plugins: [react(), workletsPlugin],
     resolve: {
