@@ -51,6 +51,7 @@ test('routes-list', async ({app}) => {
     {
       name: app.t('routes.defaultName.afternoon'),
       status: 'Paused',
+      thumbnailPath: '',
       points: TRACK.slice(0, 40),
     },
   ]);

@@ -9,6 +9,8 @@ import {useServices} from './useServices';
 interface LocationProblem {
   title: string;
   description: string;
+  /** A permission prompt cannot solve the problem. */
+  needsSystemSettings: boolean;
   action: {label: string; onPress: () => void};
 }
 
@@ -29,20 +31,21 @@ export function useLocationProblem(): LocationProblem | null {
   if (!type) {
     return null;
   }
+  const needsSystemSettings = type !== 'notAsked' && type !== 'denied';
   const openSettings =
     type === 'servicesOff' ? geolocation.openLocationSettings : openAppSettings;
   return {
     title: t(`location.${type}.title`),
     description: t(`location.${type}.description`),
-    action:
-      type === 'notAsked' || type === 'denied'
-        ? {
-            label: t('location.allow'),
-            onPress: () => void location.requestPermission(),
-          }
-        : {
-            label: t('common.openSystemSettings'),
-            onPress: () => void openSettings(),
-          },
+    needsSystemSettings,
+    action: needsSystemSettings
+      ? {
+          label: t('common.openSystemSettings'),
+          onPress: () => void openSettings(),
+        }
+      : {
+          label: t('location.allow'),
+          onPress: () => void location.requestPermission(),
+        },
   };
 }

@@ -8,18 +8,29 @@ export const THUMBNAIL_SIZE = 100;
 const SAMPLE_COUNT = 60;
 const MIN_EXTENT_M = 20;
 
+/** Every `stride`-th point of `segment`, and its last one. */
+function sampleSegment(segment: RoutePoint[], stride: number): RoutePoint[] {
+  return segment.filter(
+    (_point, index) => index % stride === 0 || index === segment.length - 1,
+  );
+}
+
 /** SVG path data of the track, north up, with one subpath per segment. */
 export function buildThumbnailPath(points: RoutePoint[]): string {
   if (points.length < 2) {
     return '';
   }
-  const bounds = expandBounds(getTrackBounds(points), MIN_EXTENT_M);
+  const stride = Math.ceil(points.length / SAMPLE_COUNT);
+  const segments = splitIntoSegments(points).map(segment =>
+    sampleSegment(segment, stride),
+  );
+
+  const bounds = expandBounds(getTrackBounds(segments.flat()), MIN_EXTENT_M);
   const [west, south, east, north] = bounds;
   const center = getBoundsCenter(bounds);
   const lonFactor = Math.cos((center.lat * Math.PI) / 180);
   const scale =
     THUMBNAIL_SIZE / Math.max((east - west) * lonFactor, north - south);
-  const stride = Math.ceil(points.length / SAMPLE_COUNT);
 
   function formatPoint({lat, lon}: RoutePoint): string {
     const x = THUMBNAIL_SIZE / 2 + (lon - center.lon) * lonFactor * scale;
@@ -27,12 +38,7 @@ export function buildThumbnailPath(points: RoutePoint[]): string {
     return `${Math.round(x)} ${Math.round(y)}`;
   }
 
-  return splitIntoSegments(points)
-    .map(segment =>
-      segment.filter(
-        (_point, index) => index % stride === 0 || index === segment.length - 1,
-      ),
-    )
-    .map(samples => `M${samples.map(formatPoint).join('L')}`)
+  return segments
+    .map(segment => `M${segment.map(formatPoint).join('L')}`)
     .join('');
 }

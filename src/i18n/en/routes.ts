@@ -78,8 +78,8 @@ export const routes = {
   detail: {
     title: 'Route',
     mapLabel: 'Map of the route',
-    pointCount_one: '{{formattedCount}} point',
-    pointCount_other: '{{formattedCount}} points',
+    pointCount_one: '{{formattedCount}}\u00a0point',
+    pointCount_other: '{{formattedCount}}\u00a0points',
     export: 'Export KML',
     tooFewPoints: 'A route needs at least 2 points to be exported.',
     noPointsTitle: 'No track to show',

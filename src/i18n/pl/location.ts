@@ -5,9 +5,9 @@ export const location = {
   notNow: 'Nie teraz',
   waiting: 'Ustalamy Twoją lokalizację…',
   chip: {
-    waiting: 'Szukamy GPS…',
-    approximate: 'W przybliżeniu',
-    unavailable: 'Brak lokalizacji',
+    waiting: 'Szukamy…',
+    approximate: 'Przybliżona',
+    unavailable: 'Brak GPS',
   },
   notAsked: {
     title: 'Zezwól na dostęp do lokalizacji',

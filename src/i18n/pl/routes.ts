@@ -77,9 +77,9 @@ export const routes = {
   detail: {
     title: 'Trasa',
     mapLabel: 'Mapa trasy',
-    pointCount_one: '{{formattedCount}} punkt',
-    pointCount_few: '{{formattedCount}} punkty',
-    pointCount_many: '{{formattedCount}} punktów',
+    pointCount_one: '{{formattedCount}}\u00a0punkt',
+    pointCount_few: '{{formattedCount}}\u00a0punkty',
+    pointCount_many: '{{formattedCount}}\u00a0punktów',
     export: 'Eksportuj KML',
     tooFewPoints: 'Do eksportu trzeba co najmniej 2 punktów.',
     noPointsTitle: 'Brak śladu trasy',

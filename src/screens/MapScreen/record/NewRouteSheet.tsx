@@ -1,8 +1,10 @@
+import {useSetAtom} from 'jotai';
 import Play from 'lucide-react-native/icons/play';
 import Satellite from 'lucide-react-native/icons/satellite';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {isFollowingLocationAtom} from '@/atoms/mapAtoms';
 import {Button} from '@/components/Button';
 import {Notice} from '@/components/Notice';
 import {useMapActions} from '@/hooks/useMapActions';
@@ -20,10 +22,19 @@ export function NewRouteSheet() {
   const {t} = useTranslation();
   const {recorder} = useServices().routes;
   const {closeSheet} = useMapActions();
-  const {beginRecording, isPending} = useBeginRecording(recorder.startRoute);
+  const {beginRecording, isPending, isBlocked} = useBeginRecording(
+    recorder.startRoute,
+  );
   const signal = useGpsSignal();
   const hasSeenWarning = useSetting('batteryWarningSeen');
   const [isWarningOpen, setIsWarningOpen] = useState(false);
+  const setIsFollowing = useSetAtom(isFollowingLocationAtom);
+
+  useEffect(() => {
+    if (signal.isUsable) {
+      setIsFollowing(true);
+    }
+  }, [signal.isUsable, setIsFollowing]);
 
   return (
     <>
@@ -41,6 +52,7 @@ export function NewRouteSheet() {
             icon={Play}
             label={t('routes.record.start')}
             isBusy={isPending}
+            isDisabled={isBlocked}
             onPress={
               hasSeenWarning ? beginRecording : () => setIsWarningOpen(true)
             }

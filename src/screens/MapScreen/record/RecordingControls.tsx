@@ -18,7 +18,9 @@ export function RecordingControls({route}: Pick<Recording, 'route'>) {
   const navigation = useStackNavigation();
   const {recorder} = useServices().routes;
   const {closeSheet} = useMapActions();
-  const {beginRecording, isPending} = useBeginRecording(recorder.resumeRoute);
+  const {beginRecording, isPending, isBlocked} = useBeginRecording(
+    recorder.resumeRoute,
+  );
   const runStorageWrite = useStorageWrite();
 
   function handleStop() {
@@ -35,6 +37,7 @@ export function RecordingControls({route}: Pick<Recording, 'route'>) {
           icon={Play}
           label={t('routes.record.resume')}
           isBusy={isPending}
+          isDisabled={isBlocked}
           onPress={beginRecording}
         />
       ) : (

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 
+import {useLocationProblem} from '@/hooks/useLocationProblem';
 import {useServices} from '@/hooks/useServices';
 import {useStorageWrite} from '@/hooks/useStorageWrite';
 import {usePlatform} from '@/platform/PlatformContext';
@@ -10,6 +11,7 @@ export function useBeginRecording(command: () => void) {
   const {backgroundTask} = usePlatform();
   const {location, settings} = useServices();
   const runStorageWrite = useStorageWrite();
+  const isBlocked = useLocationProblem()?.needsSystemSettings ?? false;
   const [isPending, setIsPending] = useState(false);
 
   async function requestPermissionsAndRun(): Promise<void> {
@@ -27,5 +29,5 @@ export function useBeginRecording(command: () => void) {
     void requestPermissionsAndRun().finally(() => setIsPending(false));
   }
 
-  return {beginRecording, isPending};
+  return {beginRecording, isPending, isBlocked};
 }

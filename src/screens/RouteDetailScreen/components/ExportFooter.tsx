@@ -1,4 +1,4 @@
-import Share from 'lucide-react-native/icons/share-2';
+import Share2 from 'lucide-react-native/icons/share-2';
 import {useTranslation} from 'react-i18next';
 
 import {AppText} from '@/components/AppText';
@@ -35,7 +35,7 @@ export function ExportFooter({route, points}: ExportFooterProps) {
         </AppText>
       )}
       <Button
-        icon={Share}
+        icon={Share2}
         label={t('routes.detail.export')}
         isDisabled={!canExport}
         onPress={handleExport}

@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 
@@ -17,10 +17,10 @@ const CAMERA_PADDING = {top: 36, right: 36, bottom: 36, left: 36};
 /** `points` must not be empty. */
 export function RouteMap({points}: {points: RoutePoint[]}) {
   const {t} = useTranslation();
-  const camera = useMemo(
-    () => ({target: getTrackCameraTarget(points), padding: CAMERA_PADDING}),
-    [points],
-  );
+  const [camera, setCamera] = useState(() => ({
+    target: getTrackCameraTarget(points),
+    padding: CAMERA_PADDING,
+  }));
   const shapes = useMemo(
     () => [
       buildTrackSource('route', points),
@@ -32,8 +32,13 @@ export function RouteMap({points}: {points: RoutePoint[]}) {
     [points],
   );
 
+  /** A new camera object fits the track into the frame's new size. */
+  function handleLayout() {
+    setCamera({...camera});
+  }
+
   return (
-    <Frame>
+    <Frame onLayout={handleLayout}>
       <BaseMap
         accessibilityLabel={t('routes.detail.mapLabel')}
         camera={camera}
