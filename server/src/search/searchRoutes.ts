@@ -13,7 +13,7 @@ import {
   createPublicationCache,
 } from './createPublicationCache';
 
-const PAGE_SIZE = 500;
+export const PAGE_SIZE = 500;
 const JSON_TYPE = 'application/json; charset=utf-8';
 
 const searchQuerySchema = z.object({
