@@ -6,7 +6,8 @@ export function limitResponseSize(adapter: AxiosAdapter): AxiosAdapter {
     new Promise((resolve, reject) => {
       const {maxContentLength = Infinity, signal, onDownloadProgress} = config;
       const controller = new AbortController();
-      signal?.addEventListener?.('abort', () => controller.abort());
+      const abortRequest = () => controller.abort();
+      signal?.addEventListener?.('abort', abortRequest);
 
       adapter({
         ...config,
@@ -19,10 +20,12 @@ export function limitResponseSize(adapter: AxiosAdapter): AxiosAdapter {
             reject(
               new AxiosError(message, AxiosError.ERR_BAD_RESPONSE, config),
             );
-            controller.abort();
+            abortRequest();
           }
           onDownloadProgress?.(progress);
         },
-      }).then(resolve, reject);
+      })
+        .finally(() => signal?.removeEventListener?.('abort', abortRequest))
+        .then(resolve, reject);
     });
 }
