@@ -73,14 +73,17 @@ export function createLayerChoices(storage: KeyValueStore) {
     );
   }
 
+  function moveChoice(choice: LayerChoice, index: number): void {
+    const choices = get().filter(({layerId}) => layerId !== choice.layerId);
+    choices.splice(index, 0, choice);
+    set(choices);
+  }
+
   /** Enables `layer` on top of the others or, if it would hide them, under them. */
   function addLayer(layer: WmsLayer): void {
-    const choice = {...getChoice(get(), layer), isEnabled: true};
-    const otherChoices = get().filter(({layerId}) => layerId !== layer.id);
-    set(
-      isOpaqueLayer(layer)
-        ? [...otherChoices, choice]
-        : [choice, ...otherChoices],
+    moveChoice(
+      {...getChoice(get(), layer), isEnabled: true},
+      isOpaqueLayer(layer) ? get().length : 0,
     );
   }
 
@@ -91,12 +94,14 @@ export function createLayerChoices(storage: KeyValueStore) {
 
   /** Moves `layer` to the position that `targetLayer` has now. */
   function moveLayer(layer: WmsLayer, targetLayer: WmsLayer): void {
-    const targetIndex = get().findIndex(
-      ({layerId}) => layerId === targetLayer.id,
+    moveChoice(
+      getChoice(get(), layer),
+      get().findIndex(({layerId}) => layerId === targetLayer.id),
     );
-    const choices = get().filter(({layerId}) => layerId !== layer.id);
-    choices.splice(targetIndex, 0, getChoice(get(), layer));
-    set(choices);
+  }
+
+  function moveToTop(layer: WmsLayer): void {
+    moveChoice(getChoice(get(), layer), 0);
   }
 
   function previewOpacity(layer: WmsLayer, opacity: number): void {
@@ -118,6 +123,7 @@ export function createLayerChoices(storage: KeyValueStore) {
     addLayer,
     setEnabled,
     moveLayer,
+    moveToTop,
     previewOpacity,
     setOpacity,
   };

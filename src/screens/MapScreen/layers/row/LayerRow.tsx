@@ -1,0 +1,84 @@
+import List from 'lucide-react-native/icons/list';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import styled from 'styled-components/native';
+
+import {Chip} from '@/components/Chip';
+import {Row} from '@/components/Stack';
+import {Toggle} from '@/components/Toggle';
+import {color} from '@/constants/color';
+import {SCREEN_PADDING} from '@/constants/layout';
+import {useMapActions} from '@/hooks/useMapActions';
+import {useObservableSelector} from '@/hooks/useObservable';
+import {useServices} from '@/hooks/useServices';
+import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
+
+import {LayerSummary} from './LayerSummary';
+import {LayerThumbnail} from './LayerThumbnail';
+import {OpacitySlider} from './OpacitySlider';
+import {useToggleLayer} from './useToggleLayer';
+
+interface LayerRowProps {
+  layer: WmsLayer;
+  caption: string | undefined;
+  /** Takes the place of the left margin. */
+  handle?: ReactNode;
+}
+
+export function LayerRow({layer, caption, handle}: LayerRowProps) {
+  const {t} = useTranslation();
+  const {openSheet} = useMapActions();
+  const toggleLayer = useToggleLayer();
+  const status = useObservableSelector(
+    useServices().layers.enabledLayers,
+    enabledLayers =>
+      enabledLayers.find(enabledLayer => enabledLayer.layer.id === layer.id)
+        ?.status,
+  );
+  const isEnabled = status !== undefined;
+
+  return (
+    <Container testID={`layer-row-${layer.id}`}>
+      {handle ?? <LeftMargin />}
+      <Content>
+        <Row $gap={12}>
+          <LayerThumbnail url={layer.thumbnailUrl} />
+          <LayerSummary layer={layer} status={status} caption={caption} />
+          <Toggle
+            label={layer.title}
+            isOn={isEnabled}
+            onChange={isOn => toggleLayer(layer, isOn)}
+          />
+        </Row>
+        <Row $gap={8}>
+          <OpacitySlider layer={layer} isLayerEnabled={isEnabled} />
+          <Chip
+            icon={List}
+            label={t('layers.legend.button')}
+            aria-label={t('layers.legend.label', {title: layer.title})}
+            onPress={() => openSheet({type: 'legend', layerId: layer.id})}
+          />
+        </Row>
+      </Content>
+    </Container>
+  );
+}
+
+const Container = styled.View`
+  padding-right: ${SCREEN_PADDING}px;
+  flex-direction: row;
+  align-items: flex-start;
+  background-color: ${color.surface};
+`;
+
+const LeftMargin = styled.View`
+  width: ${SCREEN_PADDING}px;
+`;
+
+const Content = styled.View`
+  padding: 12px 0 8px;
+  flex: 1;
+  gap: 2px;
+  border-bottom-width: 1px;
+  border-bottom-color: ${color.divider};
+`;

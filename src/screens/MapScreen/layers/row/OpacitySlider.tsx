@@ -1,0 +1,91 @@
+import Slider from '@react-native-community/slider';
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import styled from 'styled-components/native';
+
+import {AppText} from '@/components/AppText';
+import {Row} from '@/components/Stack';
+import {color} from '@/constants/color';
+import {MIN_TOUCH_SIZE} from '@/constants/layout';
+import {COMPACT_FONT_SCALE} from '@/constants/typography';
+import {useObservableSelector} from '@/hooks/useObservable';
+import {useServices} from '@/hooks/useServices';
+import {useStorageWrite} from '@/hooks/useStorageWrite';
+import {getChoice} from '@/services/layers/createLayerChoices';
+import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
+
+const STEP_PERCENT = 5;
+const SLIDER_STYLE = {flex: 1, height: MIN_TOUCH_SIZE};
+
+interface OpacitySliderProps {
+  layer: WmsLayer;
+  isLayerEnabled: boolean;
+}
+
+/** A drag changes the map at once and is saved on release. */
+export function OpacitySlider({layer, isLayerEnabled}: OpacitySliderProps) {
+  const {t} = useTranslation();
+  const {choices} = useServices().layers;
+  const writeStorage = useStorageWrite();
+  const isDragging = useRef(false);
+  const savedOpacity = useObservableSelector(
+    choices,
+    currentChoices => getChoice(currentChoices, layer).opacity,
+  );
+  const previewedOpacity = useObservableSelector(
+    choices.opacityPreview,
+    preview => (preview?.layerId === layer.id ? preview.opacity : undefined),
+  );
+  const opacityPercent = Math.round((previewedOpacity ?? savedOpacity) * 100);
+
+  function saveOpacity(percent: number) {
+    isDragging.current = false;
+    writeStorage(() => choices.setOpacity(layer, percent / 100));
+  }
+
+  function handleValueChange(percent: number) {
+    if (isDragging.current) {
+      choices.previewOpacity(layer, percent / 100);
+    } else {
+      // A screen reader changes the value without starting or completing a drag.
+      saveOpacity(percent);
+    }
+  }
+
+  return (
+    <Row $isFlexible>
+      <Slider
+        style={SLIDER_STYLE}
+        accessible
+        role="slider"
+        accessibilityLabel={t('layers.opacity', {title: layer.title})}
+        aria-valuenow={opacityPercent}
+        value={opacityPercent}
+        maximumValue={100}
+        step={STEP_PERCENT}
+        tapToSeek
+        minimumTrackTintColor={isLayerEnabled ? color.brand : color.inputBorder}
+        maximumTrackTintColor={color.outline}
+        thumbTintColor={isLayerEnabled ? color.brand : color.inputBorder}
+        onSlidingStart={() => {
+          isDragging.current = true;
+        }}
+        onValueChange={handleValueChange}
+        onSlidingComplete={saveOpacity}
+      />
+      <Percentage
+        aria-hidden
+        variant="captionStrong"
+        colorName="textMuted"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        isCentered>
+        {opacityPercent}%
+      </Percentage>
+    </Row>
+  );
+}
+
+const Percentage = styled(AppText)`
+  width: 52px;
+  font-variant: tabular-nums;
+`;
