@@ -15,7 +15,7 @@ export const layers = {
     tooClose: 'Too close',
     transparent: 'Transparent',
     covered: 'Covered',
-    tilesMissing: 'Some tiles missing',
+    tilesMissing: 'Tiles missing',
     notResponding: 'Not responding',
     offline: 'Offline',
   },

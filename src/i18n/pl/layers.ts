@@ -15,7 +15,7 @@ export const layers = {
     tooClose: 'Za blisko',
     transparent: 'Przezroczysta',
     covered: 'Zasłonięta',
-    tilesMissing: 'Brak fragmentów',
+    tilesMissing: 'Niepełna',
     notResponding: 'Nie odpowiada',
     offline: 'Brak internetu',
   },

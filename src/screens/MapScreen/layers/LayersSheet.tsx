@@ -1,5 +1,5 @@
 import {useAtom, useSetAtom} from 'jotai';
-import {useEffect, useMemo} from 'react';
+import {useCallback, useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import Animated, {
@@ -7,16 +7,11 @@ import Animated, {
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
-import {
-  useSafeAreaFrame,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 
 import {isLayersSheetExpandedAtom} from '@/atoms/layersSheetAtoms';
-import {mapSheetHeightAtom} from '@/atoms/mapAtoms';
+import {mapSheetAtom, mapSheetHeightAtom} from '@/atoms/mapAtoms';
 import {SCREEN_PADDING} from '@/constants/layout';
-import {useMapActions} from '@/hooks/useMapActions';
 import {useServices} from '@/hooks/useServices';
 
 import {
@@ -28,24 +23,26 @@ import {SheetHeader} from '../components/SheetHeader';
 import {LayersTabs} from './LayersTabs';
 import {CataloguePlaceholder} from './catalogue/CataloguePlaceholder';
 import {useCatalogueLayers} from './useCatalogueLayers';
+import {useKeepCenterInView} from './useKeepCenterInView';
+import {useLayersSheetHeights} from './useLayersSheetHeights';
 import {useLayersSheetReset} from './useLayersSheetReset';
 
-const HALF_HEIGHT_RATIO = 0.58;
-/** The strip of map that stays visible above the expanded sheet. */
-const TOP_MARGIN = 12;
 const HEADER_HEIGHT = SHEET_HANDLE_HEIGHT + 48;
+
+/** Unlike `closeSheet` of the map actions, keeps the camera target. */
+function useCloseSheet() {
+  const setSheet = useSetAtom(mapSheetAtom);
+  return useCallback(() => setSheet(null), [setSheet]);
+}
 
 export function LayersSheet() {
   const {catalogue} = useServices().layers;
   const catalogueLayers = useCatalogueLayers();
-  const frame = useSafeAreaFrame();
-  const insets = useSafeAreaInsets();
-  const {closeSheet} = useMapActions();
+  const closeSheet = useCloseSheet();
   const [isExpanded, setIsExpanded] = useAtom(isLayersSheetExpandedAtom);
   const setSheetHeight = useSetAtom(mapSheetHeightAtom);
 
-  const halfHeight = Math.round(frame.height * HALF_HEIGHT_RATIO);
-  const fullHeight = frame.height - insets.top - TOP_MARGIN;
+  const {halfHeight, fullHeight, expandedTop} = useLayersSheetHeights();
   const height = isExpanded ? fullHeight : halfHeight;
   const snapPoints = useMemo(
     () => [halfHeight, fullHeight],
@@ -60,6 +57,7 @@ export function LayersSheet() {
       HEADER_HEIGHT,
   }));
 
+  useKeepCenterInView();
   useLayersSheetReset();
   useEffect(() => setSheetHeight(height), [height, setSheetHeight]);
   useEffect(() => void catalogue.revalidate(), [catalogue]);
@@ -85,7 +83,7 @@ export function LayersSheet() {
       <Animated.View style={contentStyle}>
         <KeyboardArea
           behavior="padding"
-          keyboardVerticalOffset={frame.height - fullHeight + HEADER_HEIGHT}>
+          keyboardVerticalOffset={expandedTop + HEADER_HEIGHT}>
           {catalogueLayers?.length ? (
             <LayersTabs catalogueLayers={catalogueLayers} />
           ) : (
@@ -99,7 +97,7 @@ export function LayersSheet() {
 
 function DraggableHeader() {
   const {t} = useTranslation();
-  const {closeSheet} = useMapActions();
+  const closeSheet = useCloseSheet();
 
   return (
     <HeaderArea>

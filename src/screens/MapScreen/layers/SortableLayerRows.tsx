@@ -52,7 +52,6 @@ export function SortableLayerRows({layers, scrollRef}: SortableLayerRowsProps) {
     ({item: layer, index}) => (
       <LayerRow
         layer={layer}
-        caption={layer.attribution}
         handle={
           <ReorderHandle
             title={layer.title}

@@ -1,7 +1,8 @@
+import {useSetAtom} from 'jotai';
 import {useCallback, useEffect} from 'react';
 
+import {mapSheetAtom} from '@/atoms/mapAtoms';
 import {AppText} from '@/components/AppText';
-import {useMapActions} from '@/hooks/useMapActions';
 
 import {MapSheet} from '../components/MapSheet';
 import {SheetHeader} from '../components/SheetHeader';
@@ -15,10 +16,10 @@ const MAX_SUBTITLE_LENGTH = 44;
 
 export function LegendSheet({layerId}: {layerId: string}) {
   const layer = useCatalogueLayers()?.find(({id}) => id === layerId);
-  const {openSheet} = useMapActions();
+  const setSheet = useSetAtom(mapSheetAtom);
   const returnToLayers = useCallback(
-    () => openSheet({type: 'layers'}),
-    [openSheet],
+    () => setSheet({type: 'layers'}),
+    [setSheet],
   );
 
   useLayersSheetReset();

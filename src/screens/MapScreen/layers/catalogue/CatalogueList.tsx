@@ -34,7 +34,7 @@ function renderItem({item}: {item: CatalogueItem}) {
       {item.group}
     </GroupHeading>
   ) : (
-    <LayerRow layer={item.layer} caption={item.layer.description} />
+    <LayerRow layer={item.layer} />
   );
 }
 

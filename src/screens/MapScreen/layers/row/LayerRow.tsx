@@ -1,14 +1,15 @@
+import {useSetAtom} from 'jotai';
 import List from 'lucide-react-native/icons/list';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 
+import {mapSheetAtom} from '@/atoms/mapAtoms';
 import {Chip} from '@/components/Chip';
 import {Row} from '@/components/Stack';
 import {Toggle} from '@/components/Toggle';
 import {color} from '@/constants/color';
 import {SCREEN_PADDING} from '@/constants/layout';
-import {useMapActions} from '@/hooks/useMapActions';
 import {useObservableSelector} from '@/hooks/useObservable';
 import {useServices} from '@/hooks/useServices';
 import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
@@ -20,14 +21,13 @@ import {useToggleLayer} from './useToggleLayer';
 
 interface LayerRowProps {
   layer: WmsLayer;
-  caption: string | undefined;
-  /** Takes the place of the left margin. */
+  /** Replaces the left margin. */
   handle?: ReactNode;
 }
 
-export function LayerRow({layer, caption, handle}: LayerRowProps) {
+export function LayerRow({layer, handle}: LayerRowProps) {
   const {t} = useTranslation();
-  const {openSheet} = useMapActions();
+  const setSheet = useSetAtom(mapSheetAtom);
   const toggleLayer = useToggleLayer();
   const status = useObservableSelector(
     useServices().layers.enabledLayers,
@@ -43,7 +43,7 @@ export function LayerRow({layer, caption, handle}: LayerRowProps) {
       <Content>
         <Row $gap={12}>
           <LayerThumbnail url={layer.thumbnailUrl} />
-          <LayerSummary layer={layer} status={status} caption={caption} />
+          <LayerSummary layer={layer} status={status} />
           <Toggle
             label={layer.title}
             isOn={isEnabled}
@@ -56,7 +56,7 @@ export function LayerRow({layer, caption, handle}: LayerRowProps) {
             icon={List}
             label={t('layers.legend.button')}
             aria-label={t('layers.legend.label', {title: layer.title})}
-            onPress={() => openSheet({type: 'legend', layerId: layer.id})}
+            onPress={() => setSheet({type: 'legend', layerId: layer.id})}
           />
         </Row>
       </Content>

@@ -15,72 +15,79 @@ interface LayerSummaryProps {
   layer: WmsLayer;
   /** `undefined` for a disabled layer. */
   status: LayerStatus | undefined;
-  caption: string | undefined;
 }
 
-/** The title and status of a row. If the status has a fix, the whole block is its button. */
-export function LayerSummary({layer, status, caption}: LayerSummaryProps) {
+/** The title of a row over its status or description. If the status has a fix, the whole block is its button. */
+export function LayerSummary({layer, status}: LayerSummaryProps) {
   const {t} = useTranslation();
   const applyFix = useApplyLayerFix();
-  const display = status && {
-    ...STATUS_DISPLAY[status],
-    label: t(`layers.status.${status}`),
-  };
-  const fix = display?.fix;
-
   const title = (
     <AppText variant="rowTitle" numberOfLines={2}>
       {layer.title}
     </AppText>
   );
-  const badge = display && (
-    <Badge label={display.label} tone={display.tone} icon={display.icon} />
+
+  if (!status) {
+    return (
+      <Column $isFlexible>
+        {title}
+        {layer.description && (
+          <SecondLine>
+            <Description
+              variant="caption"
+              colorName="textMuted"
+              numberOfLines={1}>
+              {layer.description}
+            </Description>
+          </SecondLine>
+        )}
+      </Column>
+    );
+  }
+
+  const {icon, tone, fix} = STATUS_DISPLAY[status];
+  const statusText = t(`layers.status.${status}`);
+  const fixText = fix && t(`layers.fix.${fix}`);
+  const content = (
+    <>
+      {title}
+      <SecondLine $canWrap>
+        <Badge label={statusText} tone={tone} icon={icon} />
+        {fixText && (
+          <AppText variant="captionStrong" colorName="brand">
+            {fixText}
+          </AppText>
+        )}
+      </SecondLine>
+    </>
   );
 
   return (
-    <Column $isFlexible>
+    <Column $isFlexible aria-live="polite">
       {fix ? (
         <Touchable
           aria-label={t('layers.fixLabel', {
-            status: display.label,
+            status: statusText,
             title: layer.title,
-            fix: t(`layers.fix.${fix}`),
+            fix: fixText,
           })}
           onPress={() => applyFix(layer, fix)}>
-          {title}
-          <StatusLine $canWrap>
-            {badge}
-            <AppText variant="captionStrong" colorName="brand">
-              {t(`layers.fix.${fix}`)}
-            </AppText>
-          </StatusLine>
+          {content}
         </Touchable>
       ) : (
-        <>
-          {title}
-          {(badge ?? caption) && (
-            <StatusLine>
-              {badge}
-              <Caption
-                variant="caption"
-                colorName="textMuted"
-                numberOfLines={1}>
-                {caption}
-              </Caption>
-            </StatusLine>
-          )}
-        </>
+        content
       )}
     </Column>
   );
 }
 
-const StatusLine = styled(Row)`
+/** As tall as a badge, so that a toggle does not move the rows below. */
+const SecondLine = styled(Row)`
   min-height: 22px;
   margin-top: 2px;
   column-gap: 8px;
 `;
 
-const Caption = styled(AppText)`
+const Description = styled(AppText)`
   flex: 1;
 `;
