@@ -1,6 +1,9 @@
+import {color} from '@/constants/color';
 import type {ShapeLayer} from '@/platform/MapView';
 
-/** Draws lines, and polygons with an outline and a translucent fill. */
+const LINE_LAYOUT = {'line-cap': 'round', 'line-join': 'round'} as const;
+
+/** Draws lines and translucent polygons. The white casing keeps them visible over any WMS layer. */
 export function buildGeometryLayers(geometryColor: string): ShapeLayer[] {
   return [
     {
@@ -10,9 +13,15 @@ export function buildGeometryLayers(geometryColor: string): ShapeLayer[] {
       paint: {'fill-color': geometryColor, 'fill-opacity': 0.16},
     },
     {
-      id: 'line',
+      id: 'casing',
       type: 'line',
-      layout: {'line-cap': 'round', 'line-join': 'round'},
+      layout: LINE_LAYOUT,
+      paint: {'line-color': color.surface, 'line-width': 5},
+    },
+    {
+      id: 'outline',
+      type: 'line',
+      layout: LINE_LAYOUT,
       paint: {'line-color': geometryColor, 'line-width': 3},
     },
   ];

@@ -6,6 +6,8 @@ export const measure = {
   undo: 'Undo',
   clear: 'Clear',
   saveAsPlace: 'Save as place',
+  vertexCount_one: '{{count}} point',
+  vertexCount_other: '{{count}} points',
   addFirstVertex: 'Tap the map to start measuring.',
   addVertices_one: 'Add {{count}} more point.',
   addVertices_other: 'Add {{count}} more points.',

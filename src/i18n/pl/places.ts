@@ -20,7 +20,7 @@ export const places = {
     culture: 'Kultura',
     sport: 'Sport',
     children: 'Dla dzieci',
-    viewpoint: 'Punkt widokowy',
+    viewpoint: 'Widok',
     other: 'Inne',
   },
   form: {

@@ -28,8 +28,12 @@ const DEFERRED_ERRORS: CoordinateError[] = [
 function isKeystroke(oldText: string, newText: string): boolean {
   const [shorter, longer] =
     oldText.length < newText.length ? [oldText, newText] : [newText, oldText];
-  return Array.from(longer).some(
-    (_, index) => longer.slice(0, index) + longer.slice(index + 1) === shorter,
+  return (
+    longer.length === shorter.length + 1 &&
+    Array.from(longer).some(
+      (_, index) =>
+        longer.slice(0, index) + longer.slice(index + 1) === shorter,
+    )
   );
 }
 

@@ -15,7 +15,7 @@ export function MeasureReadout() {
   const {t} = useTranslation();
   const describeGeometry = useDescribeGeometry();
   const measurement = useAtomValue(measurementAtom);
-  const hasVertices = useAtomValue(verticesAtom).length > 0;
+  const vertexCount = useAtomValue(verticesAtom).length;
   const result =
     measurement.status === 'complete'
       ? describeGeometry(measurement.geometry)
@@ -26,9 +26,9 @@ export function MeasureReadout() {
       <ValueRow $canWrap>
         <AppText
           aria-live="polite"
-          variant="readout"
+          variant={result ? 'readout' : 'title'}
           colorName={result ? 'textPrimary' : 'textMuted'}>
-          {result?.value ?? '—'}
+          {result?.value ?? t('measure.vertexCount', {count: vertexCount})}
         </AppText>
         <MeasureControls />
       </ValueRow>
@@ -41,7 +41,7 @@ export function MeasureReadout() {
       )}
       {measurement.status === 'incomplete' && (
         <AppText variant="bodySmall" colorName="textMuted">
-          {hasVertices
+          {vertexCount > 0
             ? t('measure.addVertices', {count: measurement.missingVertexCount})
             : t('measure.addFirstVertex')}
         </AppText>
