@@ -1,1 +1,9 @@
-export const identify = {};
+export const identify = {
+  title: 'What is here?',
+  subtitle: 'Information from your layers',
+  featureNumber: 'Object {{number}} of {{total}}',
+  noData: 'No data',
+  notResponding: 'Not responding',
+  offline: 'Offline',
+  retry: '{{title}}: Not responding. Try again',
+};

@@ -1,3 +1,7 @@
+import {isQueryableLayer} from '@okolica/core/wms/wmsLayer';
+
+import {useLayersInView} from '../layers/useLayersInView';
+
 export function useCanIdentify(): boolean {
-  return false;
+  return useLayersInView().some(isQueryableLayer);
 }
