@@ -55,7 +55,7 @@ export const ZONING: Theme = {
     createZoneSymbol('KD', 'Drogi i komunikacja', '#FFFFFF'),
   ],
   areaLabel: {property: 'symbol', color: '#4A3620', minZoom: 15},
-  thumbnailZoom: 13.6,
+  thumbnailZoom: 12.6,
 };
 
 export const PLOTS: Theme = {
@@ -89,7 +89,7 @@ export const PLOTS: Theme = {
     },
   ],
   areaLabel: {property: 'number', color: '#9C1F55', minZoom: 16},
-  thumbnailZoom: 15.4,
+  thumbnailZoom: 14.7,
 };
 
 /** The colours are those of the Polish base map (mapa zasadnicza). */
@@ -121,7 +121,7 @@ export const UTILITIES: Theme = {
     createNetworkSymbol('gas', 'Gazociąg', '#E3AE00'),
     createNetworkSymbol('power', 'Linia energetyczna', '#DE3434', [7, 5]),
   ],
-  thumbnailZoom: 16.4,
+  thumbnailZoom: 15.7,
 };
 
 export const PRECINCTS: Theme = {
