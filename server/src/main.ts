@@ -10,14 +10,6 @@ async function main(): Promise<void> {
   await assertMigrated(database);
 
   const app = await createApp({config, database, logStream: process.stdout});
-  await app.ready();
-  await app
-    .listen({host: config.host, port: config.port})
-    .catch((error: Error) => {
-      throw new OperatorError(
-        `Cannot listen on ${config.host}:${config.port} (${error.message}). Change HOST or PORT.`,
-      );
-    });
 
   async function shutDownServer(): Promise<void> {
     await app.close();
@@ -26,6 +18,15 @@ async function main(): Promise<void> {
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, () => void shutDownServer().catch(exitWithError));
   }
+
+  await app.ready();
+  await app
+    .listen({host: config.host, port: config.port})
+    .catch((error: Error) => {
+      throw new OperatorError(
+        `Cannot listen on ${config.host}:${config.port} (${error.message}). Change HOST or PORT.`,
+      );
+    });
 }
 
 main().catch(exitWithError);
