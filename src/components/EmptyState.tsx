@@ -10,6 +10,8 @@ interface EmptyStateProps {
   title: string;
   description: string;
   isError?: boolean;
+  /** Leaves out the illustration where height is scarce. */
+  isCompact?: boolean;
   /** Omit it when the screen's footer already holds the action. */
   action?: {label: string; icon?: LucideIcon; onPress: () => void};
 }
@@ -20,11 +22,14 @@ export function EmptyState({
   title,
   description,
   isError = false,
+  isCompact = false,
   action,
 }: EmptyStateProps) {
   return (
     <Container>
-      <Illustration icon={icon} colorName={isError ? 'textMuted' : 'brand'} />
+      {!isCompact && (
+        <Illustration icon={icon} colorName={isError ? 'textMuted' : 'brand'} />
+      )}
       <AppText role="heading" variant="title" isCentered>
         {title}
       </AppText>
