@@ -131,11 +131,7 @@ test.describe('files from Polish registers', () => {
 test.describe('files that ogr2ogr writes from Borowin', () => {
   const CONVERSIONS: [DatasetName, fileName: string, options: string][] = [
     ['plots', 'plots.gpkg', '-t_srs EPSG:2180 -nlt MULTISURFACE'],
-    [
-      'plots',
-      'plots.shp.zip',
-      '-t_srs EPSG:2178 -lco ENCODING=CP1250',
-    ],
+    ['plots', 'plots.shp.zip', '-t_srs EPSG:2178 -lco ENCODING=CP1250'],
     ['plots', 'plots.gml', '-t_srs EPSG:2178'],
     ['plots', 'plots.geojson', '-t_srs EPSG:2180 -dim XYZ'],
     ['plots', 'plots.csv', '-t_srs EPSG:2180 -lco GEOMETRY=AS_WKT'],
