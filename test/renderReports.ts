@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import assert from 'node:assert';
 
 import {FakeReportServer} from './fakes/FakeReportServer';
 import {type FakeDevice, createFakeDevice} from './fakes/createFakeDevice';
@@ -12,6 +13,7 @@ export async function renderMyReports(device: FakeDevice = createFakeDevice()) {
   /** A sheet comes last in the tree and covers a control of the same name. */
   async function pressControl(name: string | RegExp, role = 'button') {
     const [topmostControl] = screen.getAllByRole(role, {name}).reverse();
+    assert(topmostControl);
     await app.user.press(topmostControl);
     await advanceTime(0);
   }

@@ -18,7 +18,6 @@ import {BaseMap} from './BaseMap';
 import {IconButton} from './IconButton';
 import {PIN_CAMERA_PADDING} from './InlineMapFrame';
 import {Pin} from './Pin';
-import {Column} from './Stack';
 
 /** Single buildings can be told apart from this zoom on. */
 const MIN_PIN_ZOOM = 16;
@@ -81,23 +80,21 @@ export function LocationFieldMap({
             {t(`reports.locationField.${value ? 'dragHint' : 'tapHint'}`)}
           </AppText>
         </Hint>
-        <Column $gap={8}>
-          <IconButton
-            variant="floating"
-            icon={LocateFixed}
-            label={t('reports.locationField.useMyLocation')}
-            onPress={onLocate}
-          />
-          {onExpand && (
-            <IconButton
-              variant="floating"
-              icon={Maximize2}
-              label={t('reports.locationField.expand')}
-              onPress={onExpand}
-            />
-          )}
-        </Column>
+        <IconButton
+          variant="floating"
+          icon={LocateFixed}
+          label={t('reports.locationField.useMyLocation')}
+          onPress={onLocate}
+        />
       </Controls>
+      {onExpand && (
+        <ExpandButton
+          variant="floating"
+          icon={Maximize2}
+          label={t('reports.locationField.expand')}
+          onPress={onExpand}
+        />
+      )}
     </Container>
   );
 }
@@ -116,6 +113,12 @@ const Controls = styled.View`
   align-items: flex-end;
   justify-content: space-between;
   gap: 8px;
+`;
+
+const ExpandButton = styled(IconButton)`
+  position: absolute;
+  top: 10px;
+  right: 10px;
 `;
 
 const Hint = styled.View`

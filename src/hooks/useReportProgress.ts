@@ -53,5 +53,5 @@ export function useReportProgress(report: Report): ReportProgress {
           number: report.failedAttemptCount + 1,
           total: MAX_ATTEMPT_COUNT,
         });
-  return {text: `${describeError({code})} ${schedule}`, canSendNow: true};
+  return {text: `${describeError({code})}\n${schedule}`, canSendNow: true};
 }

@@ -3,6 +3,7 @@ import {sql} from 'kysely';
 import {toCs92} from '@okolica/core/geo/cs92';
 import {buildSubmission} from '@test/server/reportRequests';
 import {setUpTestServer} from '@test/server/setUpTestServer';
+import {waitForBlockedConnection} from '@test/server/waitForBlockedConnection';
 
 import {findReports, saveReport} from './reportRepository';
 
@@ -20,13 +21,6 @@ beforeAll(() =>
 beforeEach(() =>
   sql`truncate reports restart identity`.execute(server.database),
 );
-
-async function waitUntilLockIsAwaited() {
-  const {rows} = await sql`
-    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
-  `.execute(server.database);
-  return rows.length > 0 || waitUntilLockIsAwaited();
-}
 
 it('describes the surroundings of a report', async () => {
   await saveReport(server.database, buildSubmission());
@@ -72,7 +66,7 @@ it('waits for a report with a lower id that commits late', async () => {
   await saveReport(server.database, buildSubmission());
 
   const pendingReports = findReports(server.database);
-  await waitUntilLockIsAwaited();
+  await waitForBlockedConnection(server.database);
   await slowTransaction.commit().execute();
 
   expect(await pendingReports).toMatchObject([{id: 1}, {id: 2}]);

@@ -3,6 +3,7 @@ import {randomUUID} from 'node:crypto';
 
 import {buildReportForm, injectReport} from '@test/server/reportRequests';
 import {setUpTestServer} from '@test/server/setUpTestServer';
+import {waitForBlockedConnection} from '@test/server/waitForBlockedConnection';
 
 import {findReports} from './reportRepository';
 
@@ -163,6 +164,24 @@ describe('validation', () => {
       message: 'Opis musi mieć od 10 do 1000 znaków.',
     });
   });
+});
+
+it('stores a repeated report once after the database connection was lost during the write', async () => {
+  const key = randomUUID();
+  const interruptedResponse = await server.database
+    .transaction()
+    .execute(async transaction => {
+      await sql`lock table reports`.execute(transaction);
+      const pendingResponse = postWithKey(key);
+      const processId = await waitForBlockedConnection(server.database);
+      await sql`select pg_terminate_backend(${processId})`.execute(transaction);
+      return pendingResponse;
+    });
+
+  await postWithKey(key);
+
+  expect(interruptedResponse.statusCode).toBe(500);
+  expect(await findReports(server.database)).toHaveLength(1);
 });
 
 describe('when the database rejects the write', () => {

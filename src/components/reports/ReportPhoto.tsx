@@ -27,7 +27,7 @@ export function ReportPhoto({fileName}: {fileName: string}) {
   }
 
   return (
-    <Frame>
+    <PhotoFrame>
       <Photo aria-hidden source={{uri}} resizeMode="cover" blurRadius={24} />
       <Photo
         accessible
@@ -37,19 +37,23 @@ export function ReportPhoto({fileName}: {fileName: string}) {
         resizeMode="contain"
         onError={() => setFailedUri(uri)}
       />
-    </Frame>
+    </PhotoFrame>
   );
 }
 
 const Frame = styled.View`
   width: 100%;
-  aspect-ratio: ${4 / 3};
+  min-height: 104px;
   align-items: center;
   justify-content: center;
   gap: 8px;
   overflow: hidden;
   border-radius: ${radius.control}px;
   background-color: ${color.fill};
+`;
+
+const PhotoFrame = styled(Frame)`
+  aspect-ratio: ${4 / 3};
 `;
 
 const Photo = styled.Image`

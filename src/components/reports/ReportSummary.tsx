@@ -15,7 +15,7 @@ import {IconTile} from '../IconTile';
 import {Row} from '../Stack';
 import {REPORT_CATEGORY_ICONS} from './categoryIcons';
 
-const STATUS_BADGES = {
+export const REPORT_STATUS_STYLES = {
   Draft: {tone: 'neutral', icon: Pencil},
   Queued: {tone: 'warning', icon: Clock},
   Sent: {tone: 'success', icon: Check},
@@ -44,7 +44,7 @@ export function ReportSummary({
           </AppText>
           <Badge
             label={t(`reports.statuses.${status}`)}
-            {...STATUS_BADGES[status]}
+            {...REPORT_STATUS_STYLES[status]}
           />
         </TitleRow>
         {children}

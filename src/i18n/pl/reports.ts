@@ -97,7 +97,7 @@ export const reports = {
   },
   locationField: {
     mapLabel: 'Mapa: {{label}}',
-    tapHint: 'Dotknij mapy, aby wstawić pinezkę',
+    tapHint: 'Dotknij, aby wstawić pinezkę',
     dragHint: 'Przeciągnij pinezkę',
     useMyLocation: 'Użyj mojej lokalizacji',
     expand: 'Powiększ mapę',

@@ -22,8 +22,9 @@ import type {
 import {CategoryField} from './components/CategoryField';
 import {DescriptionField} from './components/DescriptionField';
 import {DraftExitGuard} from './components/DraftExitGuard';
-import {FormNotes} from './components/FormNotes';
+import {EmergencyNote} from './components/EmergencyNote';
 import {PhotoField} from './components/PhotoField';
+import {PrivacyPolicyLink} from './components/PrivacyPolicyLink';
 import {useDraftAutosave} from './hooks/useDraftAutosave';
 import {usePhotoPicker} from './hooks/usePhotoPicker';
 import {useReportForm} from './hooks/useReportForm';
@@ -76,6 +77,7 @@ export function ReportFormScreen({
         params.reportId ? 'reports.form.editTitle' : 'reports.newReport',
       )}>
       <ScreenBody ref={bodyRef}>
+        <EmergencyNote />
         <Controller
           control={form.control}
           name="location"
@@ -91,7 +93,7 @@ export function ReportFormScreen({
         <CategoryField control={form.control} />
         <DescriptionField control={form.control} />
         <PhotoField control={form.control} picker={photoPicker} />
-        <FormNotes />
+        <PrivacyPolicyLink />
       </ScreenBody>
       <ScreenFooter>
         {autosave.draftState === 'unsaved' && (

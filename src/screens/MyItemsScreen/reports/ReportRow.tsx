@@ -1,6 +1,7 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Send from 'lucide-react-native/icons/send';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import styled from 'styled-components/native';
 
 import {AppText} from '@/components/AppText';
@@ -14,6 +15,9 @@ import {useReportProgress} from '@/hooks/useReportProgress';
 import {useStackNavigation} from '@/hooks/useStackNavigation';
 import {type Report, isEditable} from '@/services/reports/report';
 
+/** On a narrower screen, three actions fit in one line only without an icon. */
+const MIN_WIDTH_FOR_ICON = 360;
+
 interface ReportRowProps {
   report: Report;
   onDelete: () => void;
@@ -22,6 +26,7 @@ interface ReportRowProps {
 export function ReportRow({report, onDelete}: ReportRowProps) {
   const {t} = useTranslation();
   const {formatDateTime} = useFormatters();
+  const {width} = useWindowDimensions();
   const navigation = useStackNavigation();
   const progress = useReportProgress(report);
   const {editReport, retryReport, sendNow} = useReportActions(report);
@@ -61,7 +66,7 @@ export function ReportRow({report, onDelete}: ReportRowProps) {
           {report.status === 'Failed' && (
             <Chip
               variant="brand"
-              icon={RotateCw}
+              icon={width >= MIN_WIDTH_FOR_ICON ? RotateCw : undefined}
               label={t('reports.actions.retry')}
               onPress={retryReport}
             />

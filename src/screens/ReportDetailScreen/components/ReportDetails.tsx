@@ -7,7 +7,10 @@ import {Notice} from '@/components/Notice';
 import {ScreenBody} from '@/components/ScreenBody';
 import {Column} from '@/components/Stack';
 import {ReportPhoto} from '@/components/reports/ReportPhoto';
-import {ReportSummary} from '@/components/reports/ReportSummary';
+import {
+  REPORT_STATUS_STYLES,
+  ReportSummary,
+} from '@/components/reports/ReportSummary';
 import {useFormatters} from '@/hooks/useFormatters';
 import {useReportProgress} from '@/hooks/useReportProgress';
 import type {Report} from '@/services/reports/report';
@@ -25,7 +28,7 @@ export function ReportDetails({report}: {report: Report}) {
       <Column $gap={12}>
         <ReportSummary report={report} />
         <Notice
-          tone={report.status === 'Failed' ? 'danger' : 'neutral'}
+          tone={REPORT_STATUS_STYLES[report.status].tone}
           text={progress.text}
         />
         <AppText selectable>

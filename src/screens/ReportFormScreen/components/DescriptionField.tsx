@@ -20,6 +20,8 @@ export function DescriptionField({control}: Pick<ReportForm, 'control'>) {
     <TextField
       ref={field.ref}
       multiline
+      // iOS then scrolls the form, not the field, to keep the caret above the keyboard.
+      scrollEnabled={false}
       label={t('reports.form.description')}
       placeholder={t('reports.form.descriptionPlaceholder')}
       counter={`${length}/${max}`}
