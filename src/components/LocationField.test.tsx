@@ -19,7 +19,7 @@ it('fills itself from GPS and then turns GPS off', async () => {
 it('places no pin from a fix that is accurate only to kilometres', async () => {
   await renderReportForm(createLocatedDevice(3000));
 
-  expect(screen.getByText('Tap the map to place a pin')).toBeOnTheScreen();
+  expect(screen.getByText('Tap the map to place a pin.')).toBeOnTheScreen();
 });
 
 it('keeps a tapped pin when a fix arrives later', async () => {

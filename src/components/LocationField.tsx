@@ -6,6 +6,7 @@ import {useLocationRequest} from '@/hooks/useLocationRequest';
 import {usePlatform} from '@/platform/PlatformContext';
 import {type LatLon, isInsideArea} from '@okolica/core/geo/geometry';
 
+import {AppText} from './AppText';
 import {FormField} from './FormField';
 import {InlineMapFrame} from './InlineMapFrame';
 import {LocationFieldMap} from './LocationFieldMap';
@@ -47,6 +48,11 @@ export function LocationField({
   };
   const notices = (
     <>
+      {error === undefined && (
+        <AppText variant="caption" colorName="textMuted">
+          {t(`reports.locationField.${value ? 'dragHint' : 'tapHint'}`)}
+        </AppText>
+      )}
       {locationRequest.isPending && <LocationStatusNotice />}
       {value && !isInsideArea(value, boundary) && (
         <Notice

@@ -7,16 +7,15 @@ import styled from 'styled-components/native';
 
 import {viewportAtom} from '@/atoms/mapAtoms';
 import {color} from '@/constants/color';
-import {floatingShadow, radius} from '@/constants/layout';
 import type {CameraTarget} from '@/platform/MapView';
 import {usePlatform} from '@/platform/PlatformContext';
 import {getBounds} from '@okolica/core/geo/bounds';
 import type {LatLon} from '@okolica/core/geo/geometry';
 
-import {AppText} from './AppText';
 import {BaseMap} from './BaseMap';
 import {IconButton} from './IconButton';
 import {PIN_CAMERA_PADDING} from './InlineMapFrame';
+import {MapAttributionCorner} from './MapAttributionCorner';
 import {Pin} from './Pin';
 
 /** Single buildings can be told apart from this zoom on. */
@@ -74,19 +73,14 @@ export function LocationFieldMap({
           zoomRef.current = zoom;
         }}
       />
-      <Controls pointerEvents="box-none">
-        <Hint pointerEvents="none" style={floatingShadow}>
-          <AppText variant="toolbar">
-            {t(`reports.locationField.${value ? 'dragHint' : 'tapHint'}`)}
-          </AppText>
-        </Hint>
-        <IconButton
-          variant="floating"
-          icon={LocateFixed}
-          label={t('reports.locationField.useMyLocation')}
-          onPress={onLocate}
-        />
-      </Controls>
+      <MapAttributionCorner />
+      <LocateButton
+        variant="floating"
+        icon={LocateFixed}
+        label={t('reports.locationField.useMyLocation')}
+        onPress={onLocate}
+      />
+
       {onExpand && (
         <ExpandButton
           variant="floating"
@@ -104,26 +98,14 @@ const Container = styled.View`
   background-color: ${color.fill};
 `;
 
-const Controls = styled.View`
+const LocateButton = styled(IconButton)`
   position: absolute;
   right: 10px;
   bottom: 10px;
-  left: 10px;
-  flex-direction: row;
-  align-items: flex-end;
-  justify-content: space-between;
-  gap: 8px;
 `;
 
 const ExpandButton = styled(IconButton)`
   position: absolute;
   top: 10px;
   right: 10px;
-`;
-
-const Hint = styled.View`
-  padding: 7px 12px;
-  flex-shrink: 1;
-  border-radius: ${radius.sheet}px;
-  background-color: ${color.surface};
 `;

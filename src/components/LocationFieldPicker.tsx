@@ -2,9 +2,6 @@ import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Modal} from 'react-native';
 
-import {usePlatform} from '@/platform/PlatformContext';
-
-import {AppText} from './AppText';
 import {Button} from './Button';
 import {LocationFieldMap, type LocationFieldMapProps} from './LocationFieldMap';
 import {Screen} from './Screen';
@@ -21,7 +18,6 @@ export function LocationFieldPicker({
   ...mapProps
 }: PropsWithChildren<LocationFieldPickerProps>) {
   const {t} = useTranslation();
-  const {attribution} = usePlatform().municipality;
   const title = t('reports.locationField.pickerTitle');
 
   return (
@@ -34,9 +30,6 @@ export function LocationFieldPicker({
       <Screen title={title} onBack={onClose}>
         <LocationFieldMap {...mapProps} />
         <ScreenFooter>
-          <AppText variant="footnote" colorName="textMuted">
-            {attribution}
-          </AppText>
           {children}
           <Button
             label={t('reports.locationField.done')}

@@ -98,8 +98,8 @@ export const reports = {
   },
   locationField: {
     mapLabel: 'Map: {{label}}',
-    tapHint: 'Tap the map to place a pin',
-    dragHint: 'Drag the pin',
+    tapHint: 'Tap the map to place a pin.',
+    dragHint: 'Tap the map or drag the pin.',
     useMyLocation: 'Use my location',
     expand: 'Enlarge the map',
     pickerTitle: 'Choose the location',

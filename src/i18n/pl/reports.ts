@@ -97,8 +97,8 @@ export const reports = {
   },
   locationField: {
     mapLabel: 'Mapa: {{label}}',
-    tapHint: 'Dotknij, aby wstawić pinezkę',
-    dragHint: 'Przeciągnij pinezkę',
+    tapHint: 'Dotknij mapy, aby wstawić pinezkę.',
+    dragHint: 'Dotknij mapy lub przeciągnij pinezkę.',
     useMyLocation: 'Użyj mojej lokalizacji',
     expand: 'Powiększ mapę',
     pickerTitle: 'Wskaż miejsce',

@@ -1,7 +1,7 @@
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {Controller, type FieldErrors} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, type ScrollView} from 'react-native';
+import {Keyboard} from 'react-native';
 import {v4 as createUuid} from 'uuid';
 
 import {Button} from '@/components/Button';
@@ -10,6 +10,7 @@ import {Notice} from '@/components/Notice';
 import {Screen} from '@/components/Screen';
 import {ScreenBody} from '@/components/ScreenBody';
 import {ScreenFooter} from '@/components/ScreenFooter';
+import {useFormScrollView} from '@/hooks/useFormScrollView';
 import {useServices} from '@/hooks/useServices';
 import {useStorageWrite} from '@/hooks/useStorageWrite';
 import {useToast} from '@/hooks/useToast';
@@ -37,7 +38,7 @@ export function ReportFormScreen({
   const {reports} = useServices();
   const runWrite = useStorageWrite();
   const showToast = useToast();
-  const bodyRef = useRef<ScrollView>(null);
+  const bodyRef = useFormScrollView();
   const [reportId] = useState(() => params.reportId ?? createUuid());
   const [isQueued, setIsQueued] = useState(false);
   const form = useReportForm(reports.getReport(reportId), params.point);

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {BaseMap} from '@/components/BaseMap';
 import {InlineMapFrame, PIN_CAMERA_PADDING} from '@/components/InlineMapFrame';
+import {MapAttributionCorner} from '@/components/MapAttributionCorner';
 import {Pin} from '@/components/Pin';
 import type {LatLon} from '@okolica/core/geo/geometry';
 
@@ -26,6 +27,7 @@ export function ReportMap({point}: {point: LatLon}) {
         camera={camera}
         marker={{point, view: <Pin />}}
       />
+      <MapAttributionCorner />
     </InlineMapFrame>
   );
 }
