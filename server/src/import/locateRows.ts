@@ -26,19 +26,20 @@ interface StagedLayer {
   region: Region;
 }
 
-/** Returns the georeferences under which at least half of the rows lie in the region. */
+/** For each axis order, finds the coordinate system in which at least half of the rows lie in the region. */
 async function findPlacements(
   {transaction, region, rowCount}: StagedLayer,
   srids: number[],
-  axisOrders: boolean[],
+  {isAxisOrderCertain}: {isAxisOrderCertain: boolean},
 ): Promise<Placement[]> {
   const placements: Placement[] = [];
-  for (const isNorthingFirst of axisOrders) {
+  for (const isNorthingFirst of isAxisOrderCertain ? [false] : [false, true]) {
     for (const srid of srids) {
       const georeference = {srid, isNorthingFirst};
       const coverage = await measureCoverage(transaction, region, georeference);
       if (coverage.outsideCount <= rowCount / 2) {
         placements.push({...georeference, ...coverage});
+        break;
       }
     }
   }
@@ -49,10 +50,9 @@ async function explainMisplacement(
   staged: StagedLayer,
 ): Promise<OperatorError> {
   const {layer, region} = staged;
-  const [alternative] = await findPlacements(staged, KNOWN_SRIDS, [
-    false,
-    true,
-  ]);
+  const [alternative] = await findPlacements(staged, KNOWN_SRIDS, {
+    isAxisOrderCertain: false,
+  });
   const advice = alternative
     ? suggestFix(alternative, layer)
     : 'Check that the file covers this municipality, or name its coordinate system with --crs.';
@@ -61,28 +61,10 @@ async function explainMisplacement(
   );
 }
 
-/** Determines the coordinate system and axis order of the staged rows from where they must lie. */
-export async function locateRows(
-  staged: StagedLayer,
-  requestedSrids?: number[],
-): Promise<Placement> {
-  const {transaction, layer, region} = staged;
-  const {srid, pair, isAxisOrderCertain} = layer.geometrySource;
-  const [placement, otherPlacement] = await findPlacements(
-    staged,
-    requestedSrids ?? (srid ? [srid] : KNOWN_SRIDS),
-    isAxisOrderCertain ? [false] : [false, true],
-  );
-  if (!placement) {
-    throw await explainMisplacement(staged);
-  }
-  // GML has a conventional order, which comes first. Columns named X and Y have none.
-  if (otherPlacement && pair) {
-    throw new OperatorError(
-      `the data lies in ${region.name} whether X points north or east. Pass ${formatFieldOptions({northing: 'x', easting: 'y'}, layer)} for surveyors' coordinates, or ${formatFieldOptions({easting: 'x', northing: 'y'}, layer)} for a GIS export.`,
-    );
-  }
-
+async function assertInsidePoland(
+  {transaction, layer}: StagedLayer,
+  placement: Placement,
+): Promise<void> {
   const {firstOutsideRowNumber} = await measureCoverage(
     transaction,
     POLAND,
@@ -94,6 +76,33 @@ export async function locateRows(
       firstOutsideRowNumber,
       `its coordinates lie outside Poland in ${describeGeoreference(placement, layer)}.`,
     );
+  }
+}
+
+/** Determines the coordinate system and axis order of the staged rows from where they must lie. */
+export async function locateRows(
+  staged: StagedLayer,
+  requestedSrids?: number[],
+): Promise<Placement> {
+  const {layer, region} = staged;
+  const {srid, pair, isAxisOrderCertain} = layer.geometrySource;
+  const [placement, otherPlacement] = await findPlacements(
+    staged,
+    requestedSrids ?? (srid ? [srid] : KNOWN_SRIDS),
+    {isAxisOrderCertain},
+  );
+  if (!placement) {
+    throw await explainMisplacement(staged);
+  }
+  // GML has a conventional order, which comes first. Columns named X and Y have none.
+  if (otherPlacement && pair) {
+    throw new OperatorError(
+      `the data lies in ${region.name} whether X points north or east. Pass ${formatFieldOptions({northing: 'x', easting: 'y'}, layer)} for surveyors' coordinates, or ${formatFieldOptions({easting: 'x', northing: 'y'}, layer)} for a GIS export.`,
+    );
+  }
+
+  if (placement.outsideCount > 0) {
+    await assertInsidePoland(staged, placement);
   }
   return placement;
 }

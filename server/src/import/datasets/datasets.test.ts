@@ -29,6 +29,7 @@ describe('addresses', () => {
   it.each([
     ['Makowa;;Borowin', 'row 2: house_number (column "numer") is empty'],
     [';19;', 'row 2: street (column "ulica") is empty, and so is locality'],
+    ['Ja?minowa;5', '"Ja?minowa" has lost a letter'],
     ['Makowa;01.mar', '"01.mar" is a date'],
   ])('refuses %j', async (cells, expectedMessage) => {
     await expect(importAddress(cells)).rejects.toThrow(expectedMessage);
@@ -53,7 +54,7 @@ describe('public points', () => {
 
   it.each([
     ['ulica|nr', 'Rynek|1', {address: 'Rynek 1'}],
-    ['www', 'borowin.example', {website: 'https://borowin.example'}],
+    ['www', 'bip.example/a?b', {website: 'https://bip.example/a?b'}],
     ['www', 'http://a.example;http://b.example', {website: 'http://a.example'}],
     ['kategoria', 'Oświata', {category: 'education'}],
     ['kategoria', 'Targowisko', {category: 'Targowisko'}],

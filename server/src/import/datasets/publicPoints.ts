@@ -3,7 +3,7 @@ import {z} from 'zod';
 
 import type {Dataset} from './Dataset';
 import {ADDRESS_ALIASES} from './addresses';
-import {textSchema} from './textSchema';
+import {limitedStringSchema, textSchema} from './textSchema';
 
 /** The categories that have an icon in the app, with their folded Polish names. */
 const CATEGORIES = {
@@ -24,7 +24,7 @@ const categorySchema = textSchema.transform(text => {
 });
 
 /** Keeps the first address of a list, and completes one that has no scheme. */
-const websiteSchema = textSchema
+const websiteSchema = limitedStringSchema
   .transform(text => text.replace(/(;|, ).*/, ''))
   .transform(text => (/^[a-z]+:/i.test(text) ? text : `https://${text}`))
   .pipe(

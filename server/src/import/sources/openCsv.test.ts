@@ -16,7 +16,7 @@ it.each([
   ['blank rows', '\nname;lat;lon\n\n;;\nUrząd;52.1;21\n ; ; \n'],
   ['a title', '"Wykaz" urzędów, stan: maj\nNazwa\nname;lat;lon\nUrząd;52.1;21'],
   ['a repeated header', 'name,lat,lon\nUrząd,52.1,21\nname,lat,lon'],
-  ['padded cells', 'name, lat, lon\n "Urząd", 52.1 ,\u00a021'],
+  ['padded cells', 'name, lat, lon\n "Urząd" , 52.1 ,\u00a021'],
   ['a trailing delimiter', 'name,lat,lon\nUrząd,52.1,21,'],
   ['decomposed letters', 'name,lat,lon\nUrza\u0328d,52.1,21'],
   ['degree signs', 'name,lat,lon\nUrząd,52.1°N,21° E'],
@@ -33,6 +33,12 @@ it('keeps quotation marks inside an unquoted cell', async () => {
   );
 
   expect(items).toMatchObject([{label: 'Kino "Zorza"'}]);
+});
+
+it('lists the columns when it recognises none', async () => {
+  await expect(importCsv('public-points', 'a;b\n1;2')).rejects.toThrow(
+    '"a", "b"',
+  );
 });
 
 it('asks for --encoding when the bytes are not UTF-8', async () => {

@@ -9,6 +9,9 @@ import {createTableLayer} from './tableLayer';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 
+/** The parser keeps the quotation marks of a cell that has spaces before its delimiter. */
+const PADDED_QUOTED_CELL = /^"(.*)" +$/;
+
 const UNCLOSED_QUOTE = 'a quotation mark opens a cell and is not closed.';
 
 async function* readCsvRows(
@@ -33,7 +36,10 @@ async function* readCsvRows(
   try {
     for await (const cells of records) {
       rowNumber += 1;
-      yield {rowNumber, cells};
+      yield {
+        rowNumber,
+        cells: cells.map(cell => cell.replace(PADDED_QUOTED_CELL, '$1')),
+      };
     }
   } catch (error) {
     if (error instanceof CsvError && error.code === 'CSV_QUOTE_NOT_CLOSED') {
@@ -57,7 +63,7 @@ function assertAligned({rowNumber, cells}: SourceRow, columns: string[]): void {
   }
 }
 
-/** Reads the file with the delimiter that gives the most known column names. */
+/** Reads the file with the delimiter that gives the most known column names, or else the most columns. */
 export async function openCsv(
   filePath: string,
   options: SourceOptions,
@@ -73,11 +79,12 @@ export async function openCsv(
       ),
     ),
   );
-  const layer = candidates.reduce((best, candidate) =>
-    countKnownColumns(candidate.columns) > countKnownColumns(best.columns)
-      ? candidate
-      : best,
-  );
+  const layer = candidates.reduce((best, candidate) => {
+    const advantage =
+      countKnownColumns(candidate.columns) - countKnownColumns(best.columns) ||
+      candidate.columns.length - best.columns.length;
+    return advantage > 0 ? candidate : best;
+  });
 
   async function* readRows() {
     for await (const row of layer.readRows()) {
