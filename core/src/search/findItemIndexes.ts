@@ -47,7 +47,7 @@ export function findItemIndexes(
   const strictAttempt = {
     terms: terms.map(term => ({
       ...term,
-      wordCosts: matchWords(term, index.words),
+      wordCosts: matchWords(term, index.vocabulary),
     })),
     kinds: (requestedKind ? [requestedKind] : searchKindSchema.options).filter(
       kind => kind === 'plot' || !isPlotQuery,

@@ -2,6 +2,7 @@ import {foldText} from '../text/foldText';
 import {matchWords} from './matchWords';
 import {type QueryTerm, parseQuery} from './parseQuery';
 import {TOKEN_PATTERN} from './tokenize';
+import {createVocabulary} from './vocabulary';
 
 interface TextSegment {
   text: string;
@@ -13,7 +14,7 @@ function getMatchLength(token: string, term: QueryTerm): number {
     return term.text.length;
   }
   const isHouseOfFlat = term.text.startsWith(`${token}/`);
-  return isHouseOfFlat || matchWords(term, [token]).has(token)
+  return isHouseOfFlat || matchWords(term, createVocabulary([token])).has(token)
     ? token.length
     : 0;
 }

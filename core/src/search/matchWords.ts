@@ -3,6 +3,7 @@ import type {QueryTerm} from './parseQuery';
 import {getStem, getSynonyms, isFormOfStem} from './polishWords';
 import {toTag} from './tags';
 import {isNumberToken} from './tokenize';
+import type {Vocabulary} from './vocabulary';
 
 const MIN_TYPO_LENGTH = 5;
 
@@ -42,12 +43,14 @@ function findCorrections(text: string, words: string[]): string[] {
 /** Typos are considered only for a word that starts none of `words`, so "Makowa" never finds "Łąkowa". */
 export function matchWords(
   {text, type}: QueryTerm,
-  words: string[],
+  {words, wordsByInitial}: Vocabulary,
 ): WordCosts {
   const costs: WordCosts = new Map();
   const stem = getStem(text);
   const firstLetters = text.slice(0, 3);
-  const similarWords = words.filter(word => word.startsWith(firstLetters));
+  const similarWords = (wordsByInitial.get(text.charAt(0)) ?? []).filter(word =>
+    word.startsWith(firstLetters),
+  );
   const completions = similarWords.filter(word => word.startsWith(text));
 
   // From the highest cost to the lowest, so that the best reading of a word is kept.

@@ -47,20 +47,21 @@ export function createIndexUpdater(
   const {isOnline, isConnectionMetered, isForeground} = platform;
   const update = createObservable<IndexUpdate>({status: 'idle'});
   let activeDownload: AbortController | undefined;
-  let checkTimer: ReturnType<typeof setTimeout> | undefined;
+  let cancelScheduledCheck: (() => void) | undefined;
   let isCheckDue = true;
   let failureCount = 0;
 
   function scheduleCheck(delayMs: number): void {
     isCheckDue = false;
-    checkTimer = setTimeout(() => {
+    const timer = setTimeout(() => {
       isCheckDue = true;
       updateIfDue();
     }, delayMs);
+    cancelScheduledCheck = () => clearTimeout(timer);
   }
 
   function cancelUpdate(): void {
-    clearTimeout(checkTimer);
+    cancelScheduledCheck?.();
     activeDownload?.abort();
     activeDownload = undefined;
     update.set({status: 'idle'});
