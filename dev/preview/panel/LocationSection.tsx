@@ -48,11 +48,11 @@ function PositionInput() {
 
   return (
     <label>
-      Position (Enter applies)
+      Position
       <input
         key={text}
         defaultValue={text}
-        placeholder="Centre of the municipality"
+        placeholder="lat, lon, then Enter"
         onKeyDown={event =>
           event.key === 'Enter' && applyPosition(event.currentTarget)
         }

@@ -14,7 +14,7 @@ export const locationState = {
   ),
   areServicesEnabled: createDeviceState('areLocationServicesEnabled', true),
   hasSignal: createDeviceState('hasGpsSignal', true),
-  /** `null` stands for the middle of the municipality. */
+  /** `null` stands for the result of `fetchDefaultPosition`. */
   position: createDeviceState<LatLon | null>('position', null),
   accuracyM: createDeviceState('accuracyM', 6),
   isBackgroundPermitted: createDeviceState('isBackgroundPermitted', true),

@@ -29,7 +29,10 @@ import type {RouteStore} from './createRouteStore';
 import {getDefaultRouteName} from './getDefaultRouteName';
 import type {BackgroundStatus} from './manageBackgroundTask';
 
-interface RecorderDependencies extends ServiceDependencies {
+interface RecorderDependencies extends Pick<
+  ServiceDependencies,
+  'platform' | 'i18n'
+> {
   store: RouteStore;
   location: LocationService;
   backgroundStatus: Observable<BackgroundStatus>;

@@ -10,7 +10,9 @@ import {
 } from './manageBackgroundTask';
 
 export function createRouteServices(
-  dependencies: ServiceDependencies & {location: LocationService},
+  dependencies: Omit<ServiceDependencies, 'apiClient'> & {
+    location: LocationService;
+  },
 ) {
   const store = createRouteStore(dependencies.platform.userStorage);
   const backgroundStatus = createObservable<BackgroundStatus>('stopped');

@@ -18,7 +18,7 @@ export function manageBackgroundTask(
     platform: {backgroundTask, isForeground},
     settings,
     i18n,
-  }: ServiceDependencies,
+  }: Omit<ServiceDependencies, 'apiClient'>,
   recording: Observable<Recording | null>,
   status: WritableObservable<BackgroundStatus>,
 ): Unsubscribe {

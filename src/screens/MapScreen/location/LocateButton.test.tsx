@@ -1,6 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 
 import {createFakeDevice} from '@test/fakes/createFakeDevice';
+import {getShape} from '@test/mapQueries';
 import {renderApp} from '@test/renderApp';
 
 async function pressLocate(promptAnswer = 'precise') {
@@ -10,15 +11,11 @@ async function pressLocate(promptAnswer = 'precise') {
   return app;
 }
 
-function findDot(map) {
-  return map.getProps().shapes.find(shape => shape.id === 'location');
-}
-
 it('launches without a permission prompt or a dot', async () => {
   const {device, map} = await renderApp();
 
   expect(device.geolocation.promptCount).toBe(0);
-  expect(findDot(map)).toBeUndefined();
+  expect(getShape(map, 'location')).toBeUndefined();
 });
 
 it('says that it is waiting for a fix', async () => {
@@ -32,7 +29,7 @@ it('draws the dot with its accuracy', async () => {
 
   act(() => device.geolocation.emitFix({lat: 60, lon: 21, accuracyM: 20}));
 
-  expect(findDot(map).data).toMatchObject({
+  expect(getShape(map, 'location').data).toMatchObject({
     geometry: {coordinates: [21, 60]},
     properties: {maxZoomRadiusPx: expect.closeTo(536, 0)},
   });

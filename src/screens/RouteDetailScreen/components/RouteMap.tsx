@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 
 import {BaseMap} from '@/components/BaseMap';
+import {MapAttribution} from '@/components/MapAttribution';
 import {color} from '@/constants/color';
 import {radius} from '@/constants/layout';
 import {
@@ -12,7 +13,7 @@ import {
 } from '@/map/routeShapes';
 import type {RoutePoint} from '@okolica/core/routes/route';
 
-const CAMERA_PADDING = {top: 36, right: 36, bottom: 36, left: 36};
+const CAMERA_PADDING = {top: 28, right: 32, bottom: 44, left: 32};
 
 /** `points` must not be empty. */
 export function RouteMap({points}: {points: RoutePoint[]}) {
@@ -44,6 +45,9 @@ export function RouteMap({points}: {points: RoutePoint[]}) {
         camera={camera}
         shapes={shapes}
       />
+      <Corner pointerEvents="none">
+        <MapAttribution />
+      </Corner>
     </Frame>
   );
 }
@@ -54,4 +58,12 @@ const Frame = styled.View`
   overflow: hidden;
   border: 1px solid ${color.outline};
   border-radius: ${radius.control}px;
+`;
+
+const Corner = styled.View`
+  position: absolute;
+  right: 8px;
+  bottom: 8px;
+  left: 8px;
+  align-items: flex-start;
 `;
