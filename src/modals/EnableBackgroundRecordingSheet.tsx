@@ -1,11 +1,10 @@
-import BatteryWarning from 'lucide-react-native/icons/battery-warning';
 import {useTranslation} from 'react-i18next';
 
 import {useServices} from '@/hooks/useServices';
 import {useStorageWrite} from '@/hooks/useStorageWrite';
 import {usePlatform} from '@/platform/PlatformContext';
 
-import {ConfirmSheet} from './ConfirmSheet';
+import {BatteryWarningSheet} from './BatteryWarningSheet';
 
 /** The battery warning that precedes each activation of background recording. */
 export function EnableBackgroundRecordingSheet({
@@ -27,11 +26,7 @@ export function EnableBackgroundRecordingSheet({
   }
 
   return (
-    <ConfirmSheet
-      icon={BatteryWarning}
-      tone="warning"
-      title={t('routes.battery.title')}
-      description={t('routes.battery.description')}
+    <BatteryWarningSheet
       confirmLabel={t('routes.background.confirm')}
       onConfirm={() => void handleConfirm()}
       onCancel={onClose}

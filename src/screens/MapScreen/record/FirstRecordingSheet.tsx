@@ -1,4 +1,3 @@
-import BatteryWarning from 'lucide-react-native/icons/battery-warning';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
@@ -10,7 +9,7 @@ import {color} from '@/constants/color';
 import {radius} from '@/constants/layout';
 import {useServices} from '@/hooks/useServices';
 import {useStorageWrite} from '@/hooks/useStorageWrite';
-import {ConfirmSheet} from '@/modals/ConfirmSheet';
+import {BatteryWarningSheet} from '@/modals/BatteryWarningSheet';
 
 interface FirstRecordingSheetProps {
   onContinue: () => void;
@@ -39,11 +38,7 @@ export function FirstRecordingSheet({
   }
 
   return (
-    <ConfirmSheet
-      icon={BatteryWarning}
-      tone="warning"
-      title={t('routes.battery.title')}
-      description={t('routes.battery.description')}
+    <BatteryWarningSheet
       confirmLabel={t('routes.battery.continue')}
       onConfirm={handleConfirm}
       onCancel={onClose}>
@@ -60,7 +55,7 @@ export function FirstRecordingSheet({
           onChange={setBackgroundTracking}
         />
       </Option>
-    </ConfirmSheet>
+    </BatteryWarningSheet>
   );
 }
 

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 
 import {BaseMap} from '@/components/BaseMap';
-import {MapAttribution} from '@/components/MapAttribution';
+import {MapAttributionCorner} from '@/components/MapAttributionCorner';
 import {color} from '@/constants/color';
 import {radius} from '@/constants/layout';
 import {
@@ -45,9 +45,7 @@ export function RouteMap({points}: {points: RoutePoint[]}) {
         camera={camera}
         shapes={shapes}
       />
-      <Corner pointerEvents="none">
-        <MapAttribution />
-      </Corner>
+      <MapAttributionCorner />
     </Frame>
   );
 }
@@ -58,12 +56,4 @@ const Frame = styled.View`
   overflow: hidden;
   border: 1px solid ${color.outline};
   border-radius: ${radius.control}px;
-`;
-
-const Corner = styled.View`
-  position: absolute;
-  right: 8px;
-  bottom: 8px;
-  left: 8px;
-  align-items: flex-start;
 `;
