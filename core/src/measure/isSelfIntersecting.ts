@@ -44,7 +44,16 @@ export function isSelfIntersecting(vertices: LatLon[]): boolean {
   const edges = vertices.map((from, index) =>
     createEdge(from, vertices[(index + 1) % vertices.length] ?? from),
   );
-  return edges.some((edge, index) =>
-    edges.slice(index + 1).some(laterEdge => doEdgesIntersect(edge, laterEdge)),
-  );
+  edges.sort((first, second) => first.bounds[0] - second.bounds[0]);
+
+  // A sweep from west to east compares an edge only with the edges that reach its western end.
+  let activeEdges: Edge[] = [];
+  for (const edge of edges) {
+    activeEdges = activeEdges.filter(({bounds}) => bounds[2] >= edge.bounds[0]);
+    if (activeEdges.some(activeEdge => doEdgesIntersect(activeEdge, edge))) {
+      return true;
+    }
+    activeEdges.push(edge);
+  }
+  return false;
 }
