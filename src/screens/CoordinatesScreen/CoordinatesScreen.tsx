@@ -7,6 +7,7 @@ import {Screen} from '@/components/Screen';
 import {ScreenBody} from '@/components/ScreenBody';
 import {ScreenFooter} from '@/components/ScreenFooter';
 import {SegmentedControl} from '@/components/SegmentedControl';
+import {useFormScrollView} from '@/hooks/useFormScrollView';
 import {useMapActions} from '@/hooks/useMapActions';
 import {usePlatform} from '@/platform/PlatformContext';
 import {
@@ -29,6 +30,7 @@ export function CoordinatesScreen() {
   const {t} = useTranslation();
   const {boundary} = usePlatform().municipality;
   const {showOnMap} = useMapActions();
+  const scrollViewRef = useFormScrollView();
   const form = useCoordinateForm(showPoint);
   const {control, input} = form;
 
@@ -39,7 +41,7 @@ export function CoordinatesScreen() {
 
   return (
     <Screen title={t('map.coordinates')}>
-      <ScreenBody>
+      <ScreenBody ref={scrollViewRef}>
         <SegmentedControl
           options={COORDINATE_FORMATS.map(value => ({
             value,

@@ -1,13 +1,12 @@
 import PencilOff from 'lucide-react-native/icons/pencil-off';
-import {useRef} from 'react';
 import type {FieldErrors} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import type {ScrollView} from 'react-native';
 
 import {Button} from '@/components/Button';
 import {Screen} from '@/components/Screen';
 import {ScreenBody} from '@/components/ScreenBody';
 import {ScreenFooter} from '@/components/ScreenFooter';
+import {useFormScrollView} from '@/hooks/useFormScrollView';
 import {ConfirmSheet} from '@/modals/ConfirmSheet';
 import type {ScreenProps} from '@/navigation/routeParams';
 import type {PlaceInput} from '@okolica/core/places/place';
@@ -21,7 +20,7 @@ export function PlaceFormScreen({route}: ScreenProps<'PlaceForm'>) {
   const {form, exitGuard, changeLocation, saveAndExit} = usePlaceForm(
     route.params,
   );
-  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollViewRef = useFormScrollView();
 
   function scrollToError(errors: FieldErrors<PlaceInput>) {
     if (errors.name || errors.category) {

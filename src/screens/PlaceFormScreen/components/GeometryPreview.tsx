@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {BaseMap} from '@/components/BaseMap';
 import {InlineMapFrame} from '@/components/InlineMapFrame';
+import {MapAttributionCorner} from '@/components/MapAttributionCorner';
 import {buildPlaceGeometryShape, getGeometryTarget} from '@/map/placeShapes';
 import type {MeasuredGeometry} from '@okolica/core/measure/measurement';
 
@@ -27,6 +28,7 @@ export function GeometryPreview({geometry}: {geometry: MeasuredGeometry}) {
         shapes={shapes}
         isStatic
       />
+      <MapAttributionCorner />
     </InlineMapFrame>
   );
 }
