@@ -1,6 +1,8 @@
 import {act, screen} from '@testing-library/react-native';
 
+import {createLayerChoices} from '@/services/layers/createLayerChoices';
 import {buildPlace, storePlaces} from '@test/builders/buildPlace';
+import {buildWmsLayer} from '@test/builders/buildWmsLayer';
 import {AREA_CASES, LENGTH_CASES} from '@test/cases/geodesyCases';
 import {createFakeDevice} from '@test/fakes/createFakeDevice';
 import {getShapeFeatures, tapMap, tapPlaceMarker} from '@test/mapQueries';
@@ -81,6 +83,25 @@ it('adds a vertex for a tap on a place marker', async () => {
   await tapPlaceMarker(map, place);
 
   expect(screen.getByText('1.00 km')).toBeOnTheScreen();
+});
+
+it('does not identify layers on a tap', async () => {
+  const device = createFakeDevice();
+  const layer = buildWmsLayer({
+    featureInfo: {
+      format: 'application/json',
+      attributes: [{name: 'opis', label: 'Opis'}],
+    },
+  });
+  createLayerChoices(device.userStorage).addLayer(layer);
+  device.http.setHandler('/catalogue', () => ({data: [layer]}));
+  device.http.setHandler(`/${layer.id}`, () => 'hang');
+  const {map} = await startMeasuring('Length', device);
+
+  await tapMap(map, START);
+
+  expect(map.getProps().overlays).toHaveLength(1);
+  expect(screen.queryByText('What is here?')).not.toBeOnTheScreen();
 });
 
 it('removes the last vertex on Undo', async () => {
