@@ -22,6 +22,14 @@ export async function publishRows(
     return sql`st_transform(st_setsrid(${eastingFirst}, ${srid}), 4326)`;
   }
 
+  const columns = [...recordColumns, ...geometryColumns].map(column =>
+    sql.ref(column),
+  );
+  const values = [
+    ...recordColumns.map(column => sql.ref(`fields.${column}`)),
+    ...geometryColumns.map(selectInWgs84),
+  ];
+
   // The lock makes a second import of this dataset wait. Unlike TRUNCATE, it blocks no reader.
   await sql`lock table ${target} in exclusive mode`.execute(transaction);
   const {numDeletedRows} = await transaction
@@ -29,8 +37,8 @@ export async function publishRows(
     .executeTakeFirst();
   // A record without an id of its own gets its position among the rows.
   await sql`
-    insert into ${target} (${sql.join([...recordColumns, ...geometryColumns].map(column => sql.ref(column)))})
-    select ${sql.join([...recordColumns.map(column => sql.ref(`fields.${column}`)), ...geometryColumns.map(selectInWgs84)])}
+    insert into ${target} (${sql.join(columns)})
+    select ${sql.join(values)}
     from (select *, row_number() over (order by row_number) as position from staged_rows) as staged,
       jsonb_populate_record(null::${target}, jsonb_build_object('id', position) || record) as fields
   `.execute(transaction);

@@ -81,15 +81,24 @@ export async function openGdalLayers(
     workspace.addCleanup(() => callGdal(gdal => gdal.close(dataset)));
 
     async function* readRows(layer: LayerInfo, rowLimit = -1) {
+      const geometryCount = layer.geometryFields.length;
+      // A Shapefile's layer of polygons can also hold multipolygons.
+      const outputType = geometryCount > 0 ? 'GEOMETRY' : 'NONE';
       const outputPath = path.join(await workspace.createDirectory(), 'dump');
       const {real: dumpPath} = await callGdal(gdal =>
         gdal.ogr2ogr(
           dataset,
-          [...DUMP_ARGUMENTS, '-limit', String(rowLimit), layer.name],
+          [
+            ...DUMP_ARGUMENTS,
+            '-nlt',
+            outputType,
+            '-limit',
+            String(rowLimit),
+            layer.name,
+          ],
           path.relative(tmpdir(), outputPath),
         ),
       );
-      const geometryCount = layer.geometryFields.length;
       let rowNumber = 0;
       for await (const values of readCopyRows(dumpPath)) {
         rowNumber += 1;

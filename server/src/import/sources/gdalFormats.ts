@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import {OperatorError} from '../../OperatorError';
 import type {SourceLayer, SourceOptions} from './SourceLayer';
+import {hasPlotLabelPoints, selectPlotOutlines} from './egibPlotOutlines';
 import {type GdalLayer, openGdalLayers} from './gdal';
 import {resolveGmlLinks} from './gmlLinks';
 import {createEncodingError, readText} from './readText';
@@ -10,6 +11,12 @@ import {createTableLayer} from './tableLayer';
 
 /** Many programs declare these in a Shapefile whatever they write. Neither has the Polish letters. */
 const WESTERN_ENCODINGS = ['ISO-8859-1', 'CP1252'];
+
+const GML_OPEN_OPTIONS = [
+  'WRITE_GFS=YES',
+  'DOWNLOAD_SCHEMA=NO',
+  'GML_ATTRIBUTES_TO_OGR_FIELDS=YES',
+];
 
 function toSourceLayer(
   layer: GdalLayer,
@@ -89,11 +96,14 @@ export async function openGml(
   filePath: string,
   options: SourceOptions,
 ): Promise<SourceLayer[]> {
-  const layers = await openGdalLayers(
-    await copyAsUtf8(filePath, options),
-    ['WRITE_GFS=NO', 'DOWNLOAD_SCHEMA=NO', 'GML_ATTRIBUTES_TO_OGR_FIELDS=YES'],
-    options.workspace,
-  );
+  const copyPath = await copyAsUtf8(filePath, options);
+  const openLayers = () =>
+    openGdalLayers(copyPath, GML_OPEN_OPTIONS, options.workspace);
+  let layers = await openLayers();
+  if (layers.some(hasPlotLabelPoints)) {
+    await selectPlotOutlines(copyPath);
+    layers = await openLayers();
+  }
   // Under srsName="EPSG:2180", some programs write the easting first and others the northing.
   return resolveGmlLinks(layers.map(layer => toSourceLayer(layer, false)));
 }

@@ -82,7 +82,10 @@ describe('a zipped Shapefile', () => {
 
   it.each([
     ['addresses', [JASMINOWA, MAKOWA]],
-    ['plots', [{id: PLOT_ID, subtitle: 'Zarzecze'}]],
+    [
+      'plots',
+      [{polygon: {type: 'Polygon'}}, {polygon: {type: 'MultiPolygon'}}],
+    ],
   ])(
     'is found for %s among the subdirectories',
     async (datasetName, expectedItems) => {
@@ -175,6 +178,17 @@ describe('GML', () => {
   it("follows a plot's link to its precinct", async () => {
     expect(await importGml('plots', egibGml)).toMatchObject([
       {subtitle: 'Zarzecze'},
+    ]);
+  });
+
+  it('takes the outline of a plot that also has a label point', async () => {
+    const gml = egibGml.replaceAll(
+      '</egb:geometria>',
+      '$&<egb:georeferencja><gml:Point srsName="urn:ogc:def:crs:EPSG::2178"><gml:pos>5772980 7499560</gml:pos></gml:Point></egb:georeferencja>',
+    );
+
+    expect(await importGml('plots', gml)).toMatchObject([
+      {polygon: {type: 'Polygon'}},
     ]);
   });
 
