@@ -3,7 +3,7 @@ import {sql} from 'kysely';
 
 import type {Database} from '../database/database';
 
-export interface Publication {
+interface Publication {
   version: string;
   items: SearchItem[];
 }
