@@ -3,13 +3,13 @@ import {z} from 'zod';
 
 import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 
+import {FeatureStore} from './FeatureStore';
+import {LayerHost, type WmsRequest} from './LayerHost';
+import {Throttle, type ThrottleOptions} from './Throttle';
 import {buildCatalogueEntry} from './buildCatalogueEntry';
 import {type LayerFault, WMS_FAULTS, type WmsFault} from './faults';
-import {FeatureStore} from './FeatureStore';
 import {createHttpServer, listenOnLoopback} from './httpServer';
-import {LayerHost, type WmsRequest} from './LayerHost';
 import {THEMES} from './themes/themes';
-import {Throttle, type ThrottleOptions} from './Throttle';
 
 interface StartOptions {
   municipalityDirectory: string;

@@ -1,9 +1,10 @@
 import type {FastifyReply, FastifyRequest} from 'fastify';
 import {setTimeout} from 'node:timers/promises';
 
+import type {FeatureStore} from './FeatureStore';
+import type {Throttle} from './Throttle';
 import {drawThumbnail} from './drawing/drawThumbnail';
 import type {WmsFault} from './faults';
-import type {FeatureStore} from './FeatureStore';
 import {createHttpServer, listenOnLoopback} from './httpServer';
 import {
   type WmsResponse,
@@ -11,7 +12,6 @@ import {
   runOperation,
 } from './operations';
 import type {Theme} from './themes/Theme';
-import type {Throttle} from './Throttle';
 
 const SLOW_RESPONSE_DELAY_MS = 3000;
 const RETRY_AFTER_S = 2;

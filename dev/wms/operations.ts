@@ -1,13 +1,13 @@
 import {z} from 'zod';
 
+import type {FeatureStore} from './FeatureStore';
 import {formatCapabilities} from './documents/formatCapabilities';
 import {INFO_FORMATS, formatFeatureInfo} from './documents/formatFeatureInfo';
 import {formatServiceException} from './documents/formatServiceException';
+import {Viewport} from './drawing/Viewport';
 import {drawLegend} from './drawing/drawLegend';
 import {drawMap} from './drawing/drawMap';
 import {findFeaturesAt, selectShapes} from './drawing/shapes';
-import {Viewport} from './drawing/Viewport';
-import type {FeatureStore} from './FeatureStore';
 import {type Theme, selectLayers} from './themes/Theme';
 
 export interface WmsResponse {

@@ -12,10 +12,10 @@ export const serviceUrlSchema = z
     'Phones block plain HTTP; use an https:// URL',
   );
 
-export const MAX_TILE_ZOOM = 22;
+export const MAX_ENTRY_ZOOM = 22;
 
 /** The zoom level of a 512 px tile. */
-const tileZoomSchema = z.int().min(0).max(MAX_TILE_ZOOM);
+const tileZoomSchema = z.int().min(0).max(MAX_ENTRY_ZOOM);
 
 export const featureInfoSchema = z.object({
   /** INFO_FORMAT of the GetFeatureInfo request. */
@@ -62,7 +62,7 @@ export const wmsLayerSchema = z
     featureInfo: featureInfoSchema.optional(),
     translations: z.object({en: translationSchema.optional()}).optional(),
   })
-  .refine(({minZoom = 0, maxZoom = MAX_TILE_ZOOM}) => minZoom <= maxZoom, {
+  .refine(({minZoom = 0, maxZoom = MAX_ENTRY_ZOOM}) => minZoom <= maxZoom, {
     path: ['maxZoom'],
     error: 'Must not be less than minZoom',
   });

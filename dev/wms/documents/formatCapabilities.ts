@@ -2,8 +2,8 @@ import {escapeUTF8} from 'entities';
 
 import {getBounds} from '@okolica/core/geo/bounds';
 
-import {buildLegendUrl} from '../buildCatalogueEntry';
 import type {MapFeature} from '../FeatureStore';
+import {buildLegendUrl} from '../buildCatalogueEntry';
 import {
   type Theme,
   getLayerNames,

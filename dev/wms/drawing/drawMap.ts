@@ -5,10 +5,10 @@ import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 
 import type {MapFeature} from '../FeatureStore';
 import type {Theme} from '../themes/Theme';
+import type {Viewport} from './Viewport';
 import {drawSymbols} from './drawSymbols';
 import {MAP_LABEL_FONT} from './fonts';
 import {type Shape, selectShapes} from './shapes';
-import type {Viewport} from './Viewport';
 
 interface ImageOptions {
   format: WmsLayer['format'];

@@ -4,11 +4,11 @@ import type {Position} from 'geojson';
 import {getBoundsCenter} from '@okolica/core/geo/bounds';
 
 import type {FeatureStore, MapFeature} from '../FeatureStore';
-import {PLOTS} from '../themes/property';
 import type {Theme} from '../themes/Theme';
+import {PLOTS} from '../themes/property';
+import {Viewport} from './Viewport';
 import {drawSymbols} from './drawSymbols';
 import {selectShapes} from './shapes';
-import {Viewport} from './Viewport';
 
 const SIZE_PX = 96;
 const PIXEL_RATIO = 2;

@@ -1,6 +1,6 @@
 import {getZoomAtScale} from '@okolica/core/wms/scaleDenominator';
 import {
-  MAX_TILE_ZOOM,
+  MAX_ENTRY_ZOOM,
   type WmsLayer,
   serviceUrlSchema,
 } from '@okolica/core/wms/wmsLayer';
@@ -59,14 +59,14 @@ function getZoomRange({
   const minZoom = Math.max(Math.ceil(getZoomAtScale(maxScaleDenominator)), 0);
   const maxZoom = Math.min(
     Math.floor(getZoomAtScale(minScaleDenominator)),
-    MAX_TILE_ZOOM,
+    MAX_ENTRY_ZOOM,
   );
   if (minZoom > maxZoom) {
     throw new Error('No zoom level lies within the scale limits');
   }
   return {
     ...(minZoom > 0 && {minZoom}),
-    ...(maxZoom < MAX_TILE_ZOOM && {maxZoom}),
+    ...(maxZoom < MAX_ENTRY_ZOOM && {maxZoom}),
   };
 }
 

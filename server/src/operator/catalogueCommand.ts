@@ -1,12 +1,12 @@
 import {Command} from 'commander';
 
+import {OperatorError} from '../OperatorError';
 import {replaceCatalogue} from '../catalogue/catalogueRepository';
 import {checkCatalogue} from '../catalogue/check/checkCatalogue';
 import {formatCheckTable} from '../catalogue/check/formatCheckTable';
 import {readMunicipalityPoint} from '../catalogue/check/readMunicipalityPoint';
 import {discoverEntries} from '../catalogue/discoverEntries';
 import {readCatalogueFile} from '../catalogue/readCatalogueFile';
-import {OperatorError} from '../OperatorError';
 import {runWithMigratedDatabase} from './runWithDatabase';
 
 async function runDiscover(url: string): Promise<void> {

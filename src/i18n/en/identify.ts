@@ -3,7 +3,5 @@ export const identify = {
   subtitle: 'Information from your layers',
   featureNumber: 'Object {{number}} of {{total}}',
   noData: 'No data',
-  notResponding: 'Not responding',
-  offline: 'Offline',
   retry: '{{title}}: Not responding. Try again',
 };

@@ -1,6 +1,6 @@
 import type {FeatureInfoOptions} from '../wmsLayer';
-import {MAX_FEATURE_COUNT} from './buildFeatureInfoUrl';
 import type {FeatureAttributes} from './FeatureAttributes';
+import {MAX_FEATURE_COUNT} from './buildFeatureInfoUrl';
 
 /** ArcGIS writes a missing value as "Null". */
 const EMPTY_VALUE_PATTERN = /^(null)?$/i;

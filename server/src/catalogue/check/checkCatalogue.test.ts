@@ -23,19 +23,30 @@ afterEach(() => wms.reset());
 afterAll(() => wms.close());
 
 /** Returns "status: detail" by check. */
-async function checkLayer(layer) {
-  const rows = await checkCatalogue([layer], MARKET_SQUARE);
+async function checkLayer(layer, point?) {
+  const rows = await checkCatalogue([layer], point);
   return Object.fromEntries(
     rows.map(({check, status, detail}) => [check, `${status}: ${detail}`]),
   );
 }
 
 function checkPlots(overrides = {}) {
-  return checkLayer({...wms.getCatalogueEntry('plots'), ...overrides});
+  return checkLayer(
+    {...wms.getCatalogueEntry('plots'), ...overrides},
+    MARKET_SQUARE,
+  );
 }
 
 function checkStub() {
   return checkLayer(buildWmsLayer({url: stubService.url, layers: 'plan'}));
+}
+
+function createTile(sizePx) {
+  return sharp({
+    create: {width: sizePx, height: sizePx, channels: 3, background: 'red'},
+  })
+    .png()
+    .toBuffer();
 }
 
 it('fails no check of ten healthy layers', async () => {
@@ -140,12 +151,27 @@ it('fails a format that the service does not list', async () => {
   expect((await checkStub()).format).toMatch(/^failed: .* no image\/png/);
 });
 
+it.each([
+  ['minx="20" miny="50" maxx="21" maxy="51"', '50.5000, 20.5000'],
+  ['minx="-180" miny="-90" maxx="180" maxy="90"', '52.0700, 19.4800'],
+])(
+  'samples the extent %s at %s when the municipality is unknown',
+  async (extent, expectedPoint) => {
+    stubService.bodies = {
+      GetCapabilities: buildCapabilities({
+        rootXml: `<LatLonBoundingBox ${extent}/>`,
+      }),
+      GetMap: await createTile(512),
+    };
+
+    const results = await checkStub();
+
+    expect(results.tile).toContain(expectedPoint);
+  },
+);
+
 it('fails a tile of another size', async () => {
-  stubService.bodies.GetMap = await sharp({
-    create: {width: 256, height: 256, channels: 3, background: 'red'},
-  })
-    .png()
-    .toBuffer();
+  stubService.bodies.GetMap = await createTile(256);
 
   expect((await checkStub()).tile).toMatch(/^failed: .* 256 × 256 px/);
 });

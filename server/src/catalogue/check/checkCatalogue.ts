@@ -2,8 +2,8 @@ import type {LatLon} from '@okolica/core/geo/geometry';
 import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 
 import {fetchCapabilities} from '../fetchCapabilities';
-import {checkEntry} from './checkEntry';
 import type {CheckResult} from './CheckResult';
+import {checkEntry} from './checkEntry';
 
 export interface CheckRow extends CheckResult {
   entryId: string;

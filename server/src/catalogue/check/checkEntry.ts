@@ -1,19 +1,23 @@
-import {getBoundsCenter} from '@okolica/core/geo/bounds';
+import {doBoundsIntersect, getBoundsCenter} from '@okolica/core/geo/bounds';
 import type {LatLon} from '@okolica/core/geo/geometry';
 import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 
 import type {Capabilities} from '../parseCapabilities';
+import {type CheckResult, type Outcome, runCheck} from './CheckResult';
 import {checkCapabilities, findServiceLayers} from './checkCapabilities';
 import {checkFeatureInfo} from './checkFeatureInfo';
-import {type CheckResult, type Outcome, runCheck} from './CheckResult';
 import {fetchImage} from './fetchImage';
 import {type SampleTile, fetchSampleTile} from './fetchSampleTile';
 
 const CENTER_OF_POLAND: LatLon = {lat: 52.07, lon: 19.48};
 
-function getExtentCenter(entry: WmsLayer, capabilities?: Capabilities): LatLon {
+/** Many services declare the whole world as their extent, whose centre is at sea. */
+function getDefaultPoint(entry: WmsLayer, capabilities?: Capabilities): LatLon {
   const bounds = findServiceLayers(entry, capabilities)[0]?.bounds;
-  return bounds ? getBoundsCenter(bounds) : CENTER_OF_POLAND;
+  const {lat, lon} = CENTER_OF_POLAND;
+  return !bounds || doBoundsIntersect(bounds, [lon, lat, lon, lat])
+    ? CENTER_OF_POLAND
+    : getBoundsCenter(bounds);
 }
 
 function assessTile(
@@ -52,7 +56,7 @@ function checkRequests(
   municipalityPoint?: LatLon,
   capabilities?: Capabilities,
 ): Promise<CheckResult[]> {
-  const point = municipalityPoint ?? getExtentCenter(entry, capabilities);
+  const point = municipalityPoint ?? getDefaultPoint(entry, capabilities);
   const tileRequest = fetchSampleTile(entry, point);
   return Promise.all([
     runCheck('tile', async () => assessTile(await tileRequest, point)),
@@ -64,7 +68,7 @@ function checkRequests(
   ]);
 }
 
-/** Samples the tile at `municipalityPoint`, or without it at the centre of the layer's extent. */
+/** Samples the tile at `municipalityPoint`, or without it somewhere in the layer's extent. */
 export async function checkEntry(
   entry: WmsLayer,
   capabilities: Capabilities | Error,

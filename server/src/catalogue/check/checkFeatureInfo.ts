@@ -1,6 +1,6 @@
 import type {LatLon} from '@okolica/core/geo/geometry';
-import {buildFeatureInfoUrl} from '@okolica/core/wms/featureInfo/buildFeatureInfoUrl';
 import type {FeatureAttributes} from '@okolica/core/wms/featureInfo/FeatureAttributes';
+import {buildFeatureInfoUrl} from '@okolica/core/wms/featureInfo/buildFeatureInfoUrl';
 import {findAttributeValue} from '@okolica/core/wms/featureInfo/labelFeatures';
 import {parseFeatureInfo} from '@okolica/core/wms/featureInfo/parseFeatureInfo';
 import {
@@ -11,8 +11,8 @@ import {
 
 import type {Capabilities} from '../parseCapabilities';
 import {requestText} from '../requestService';
-import {findServiceLayers} from './checkCapabilities';
 import type {Outcome} from './CheckResult';
+import {findServiceLayers} from './checkCapabilities';
 import type {SampleTile} from './fetchSampleTile';
 
 const PREFERRED_INFO_FORMATS = [

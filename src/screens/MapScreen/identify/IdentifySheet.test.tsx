@@ -1,7 +1,10 @@
 import {act, screen, within} from '@testing-library/react-native';
 
 import {buildWmsLayer} from '@test/builders/buildWmsLayer';
-import {createFakeDevice} from '@test/fakes/createFakeDevice';
+import {
+  TILE_RESPONSE,
+  createDeviceWithCatalogue,
+} from '@test/layers/fakeWmsServices';
 import {advanceTime, renderApp} from '@test/renderApp';
 
 const POINT = {lat: 52.1, lon: 21};
@@ -19,19 +22,12 @@ function buildResponse(...values) {
 
 /** Starts the app with `layers` enabled. `responses` holds the GetFeatureInfo response of each layer id. */
 async function renderLayers(layers, responses = {}) {
-  const device = createFakeDevice();
-  const choices = layers.map(({id}) => ({
-    layerId: id,
-    isEnabled: true,
-    opacity: 1,
-  }));
-  device.userStorage.set('layerChoices', JSON.stringify(choices));
-  device.http.setHandler('/catalogue', () => ({data: layers}));
+  const device = createDeviceWithCatalogue(layers, layers);
   for (const {id} of layers) {
     device.http.setHandler(`/${id}`, ({url}) =>
       url.searchParams.get('REQUEST') === 'GetFeatureInfo'
         ? responses[id]
-        : 'hang',
+        : TILE_RESPONSE,
     );
   }
   return renderApp(device);

@@ -41,7 +41,11 @@ export function LayerResult({query}: {query: FeatureQuery}) {
           <Badge tone="neutral" label={t('identify.noData')} />
         )}
         {isPaused && (
-          <Badge tone="neutral" icon={WifiOff} label={t('identify.offline')} />
+          <Badge
+            tone="neutral"
+            icon={WifiOff}
+            label={t('layers.status.offline')}
+          />
         )}
         {isError && (
           <RetryButton
@@ -50,7 +54,7 @@ export function LayerResult({query}: {query: FeatureQuery}) {
             <Badge
               tone="danger"
               icon={RotateCw}
-              label={t('identify.notResponding')}
+              label={t('layers.status.notResponding')}
             />
           </RetryButton>
         )}
