@@ -1,7 +1,6 @@
+import {toPosition} from '@okolica/core/geo/geometry';
 import {stringify} from 'csv-stringify/sync';
 import type {FeatureCollection} from 'geojson';
-
-import {toPosition} from '@okolica/core/geo/geometry';
 
 import {formatPolishTime} from './polishTime';
 import {REPORT_DETAIL_COLUMNS, type StaffReport} from './tables';

@@ -1,7 +1,6 @@
+import {reportInputSchema} from '@okolica/core/reports/reportInput';
 import type {FastifyRequest} from 'fastify';
 import {z} from 'zod';
-
-import {reportInputSchema} from '@okolica/core/reports/reportInput';
 
 import {readReportForm} from './readReportForm';
 import {reencodePhoto} from './reencodePhoto';

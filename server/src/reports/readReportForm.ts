@@ -1,7 +1,6 @@
 import type {MultipartFile} from '@fastify/multipart';
-import type {FastifyRequest} from 'fastify';
-
 import {PHOTO_MAX_BYTES} from '@okolica/core/reports/reportInput';
+import type {FastifyRequest} from 'fastify';
 
 import {HttpError} from '../http/HttpError';
 import {createRefusal} from './refusals';

@@ -1,18 +1,20 @@
-import sharp from 'sharp';
-
 import {PHOTO_MAX_SIDE_PX} from '@okolica/core/reports/reportInput';
+import pLimit from 'p-limit';
+import sharp from 'sharp';
 
 import {PHOTO_MAX_MEGAPIXELS, createRefusal} from './refusals';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const JPEG_QUALITY = 80;
 
+/** Sharp shares Node's four worker threads with gzip. One stays free, so that search never waits for photos. */
+const limitConcurrency = pLimit(3);
+
 function throwInvalidPhoto(): never {
   throw createRefusal('invalidPhoto');
 }
 
-/** Decodes an uploaded file and returns an upright JPEG without metadata. */
-export async function reencodePhoto(file: Buffer): Promise<Buffer> {
+async function convertToJpeg(file: Buffer): Promise<Buffer> {
   const {format, width, height} = await sharp(file, {limitInputPixels: false})
     .metadata()
     .catch(throwInvalidPhoto);
@@ -33,4 +35,9 @@ export async function reencodePhoto(file: Buffer): Promise<Buffer> {
     .jpeg({quality: JPEG_QUALITY})
     .toBuffer()
     .catch(throwInvalidPhoto);
+}
+
+/** Decodes an uploaded file and returns an upright JPEG without metadata. */
+export function reencodePhoto(file: Buffer): Promise<Buffer> {
+  return limitConcurrency(() => convertToJpeg(file));
 }

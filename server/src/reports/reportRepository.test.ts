@@ -1,6 +1,6 @@
+import {toCs92} from '@okolica/core/geo/cs92';
 import {sql} from 'kysely';
 
-import {toCs92} from '@okolica/core/geo/cs92';
 import {buildSubmission} from '@test/server/reportRequests';
 import {setUpTestServer} from '@test/server/setUpTestServer';
 import {waitForBlockedConnection} from '@test/server/waitForBlockedConnection';

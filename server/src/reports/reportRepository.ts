@@ -1,6 +1,5 @@
-import {sql} from 'kysely';
-
 import type {ReportInput} from '@okolica/core/reports/reportInput';
+import {sql} from 'kysely';
 
 import type {Database} from '../database/database';
 import {REPORT_DETAIL_COLUMNS, type StaffReport} from './tables';
@@ -31,11 +30,11 @@ export async function saveReport(
       photo,
     })
     .onConflict(conflict =>
-      conflict.column('idempotency_key').doUpdateSet(({ref}) => ({
-        category: ref('excluded.category'),
-        description: ref('excluded.description'),
-        location: ref('excluded.location'),
-        photo: ref('excluded.photo'),
+      conflict.column('idempotency_key').doUpdateSet(builder => ({
+        category: builder.ref('excluded.category'),
+        description: builder.ref('excluded.description'),
+        location: builder.ref('excluded.location'),
+        photo: builder.ref('excluded.photo'),
         updated_at: sql`case
           when (reports.category, reports.description, reports.location, reports.photo)
             is distinct from (excluded.category, excluded.description, excluded.location, excluded.photo)

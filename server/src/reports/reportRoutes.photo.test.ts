@@ -1,9 +1,9 @@
+import {PHOTO_MAX_BYTES} from '@okolica/core/reports/reportInput';
 import {sql} from 'kysely';
 import {once} from 'node:events';
 import http from 'node:http';
 import sharp from 'sharp';
 
-import {PHOTO_MAX_BYTES} from '@okolica/core/reports/reportInput';
 import {
   buildReportForm,
   createImage,

@@ -1,8 +1,7 @@
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
-import type {FastifyInstance} from 'fastify';
-
 import type {ReportReceipt} from '@okolica/core/reports/reportInput';
+import type {FastifyInstance} from 'fastify';
 
 import type {RouteOptions} from '../http/RouteOptions';
 import {parseReportRequest} from './parseReportRequest';

@@ -1,6 +1,5 @@
-import type {Generated} from 'kysely';
-
 import type {ReportCategory} from '@okolica/core/reports/reportInput';
+import type {Generated} from 'kysely';
 
 interface ReportsTable {
   id: Generated<number>;

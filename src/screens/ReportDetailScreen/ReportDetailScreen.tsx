@@ -1,7 +1,7 @@
+import {useIsFocused} from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useIsFocused} from '@react-navigation/native';
 
 import {IconButton} from '@/components/IconButton';
 import {Screen} from '@/components/Screen';

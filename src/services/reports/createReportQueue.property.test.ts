@@ -39,12 +39,10 @@ const USER_ACTIONS = {
   },
   editFailedReports(queue) {
     listFailedReports(queue).forEach(report =>
-      queue
-        .getService()
-        .submitReport(report.id, {
-          ...report,
-          description: `${report.description}, edited`,
-        }),
+      queue.getService().submitReport(report.id, {
+        ...report,
+        description: `${report.description}, edited`,
+      }),
     );
   },
   sendNow(queue) {
