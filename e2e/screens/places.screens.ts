@@ -1,9 +1,9 @@
+import type {Place} from '@okolica/core/places/place';
 import {
   buildPlace,
   buildPlaceEntries,
   buildSquareGeometry,
 } from '@test/builders/buildPlace';
-import type {Place} from '@okolica/core/places/place';
 
 import type {AppDriver} from '../support/AppDriver';
 import {test} from '../support/fixtures';

@@ -14,7 +14,7 @@ import {advanceTime, renderApp} from '@test/renderApp';
 async function openSettingsWithCaches(device = createFakeDevice()) {
   device.system.tileCacheBytes = 12_300_000;
   device.http.setHandler('/catalogue', () => ({data: [buildWmsLayer()]}));
-  publishSearchItems(device.http, [buildAddress()]);
+  publishSearchItems(device.http, [buildAddress('Makowa 19')]);
   const app = await renderApp(device);
   await advanceTime(10_000);
   await act(async () => device.isOnline.set(false));

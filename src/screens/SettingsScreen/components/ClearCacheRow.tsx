@@ -1,5 +1,5 @@
-import Eraser from 'lucide-react-native/icons/eraser';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Eraser from 'lucide-react-native/icons/eraser';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
