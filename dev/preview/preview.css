@@ -60,3 +60,8 @@ svg {
   border-radius: 3px;
   background: #16181d;
 }
+
+/* Chromium otherwise treats a drag as a scroll and throttles its touch moves. */
+[role='slider'] {
+  touch-action: none;
+}
