@@ -9,12 +9,12 @@ import {
   retainedLayerIdsAtom,
   selectLayersTabAtom,
 } from '@/atoms/layersSheetAtoms';
-import {EmptyState} from '@/components/EmptyState';
 import {useObservable} from '@/hooks/useObservable';
 import {useServices} from '@/hooks/useServices';
 import {findLayers} from '@/services/layers/createLayerChoices';
 import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 
+import {SheetEmptyState} from './SheetEmptyState';
 import {SortableLayerRows} from './SortableLayerRows';
 import {CachedCopyNotice} from './catalogue/CachedCopyNotice';
 import {useListContentStyle} from './useListContentStyle';
@@ -59,7 +59,7 @@ export function OnMapList({catalogueLayers}: {catalogueLayers: WmsLayer[]}) {
       }>
       <CachedCopyNotice />
       {layers.length === 0 ? (
-        <EmptyState
+        <SheetEmptyState
           icon={Layers}
           title={t('layers.noneEnabled.title')}
           description={t('layers.noneEnabled.description')}

@@ -6,13 +6,13 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import styled from 'styled-components/native';
 
-import {EmptyState} from '@/components/EmptyState';
 import {SkeletonList} from '@/components/SkeletonList';
 import {SCREEN_PADDING} from '@/constants/layout';
 import {useIsOnline} from '@/hooks/useIsOnline';
 import {useObservable} from '@/hooks/useObservable';
 import {useServices} from '@/hooks/useServices';
 
+import {SheetEmptyState} from '../SheetEmptyState';
 import {useListContentStyle} from '../useListContentStyle';
 
 /** Fills the Layers sheet while the catalogue is loading, empty or unavailable. */
@@ -37,14 +37,14 @@ export function CataloguePlaceholder() {
   return (
     <ScrollView contentContainerStyle={contentStyle}>
       {copy ? (
-        <EmptyState
+        <SheetEmptyState
           icon={Layers}
           title={t('layers.catalogue.emptyTitle')}
           description={t('layers.catalogue.emptyDescription')}
           action={{...reloadAction, label: t('layers.catalogue.refresh')}}
         />
       ) : (
-        <EmptyState
+        <SheetEmptyState
           isError
           icon={isOnline ? CloudOff : WifiOff}
           title={t('layers.catalogue.failedTitle')}
