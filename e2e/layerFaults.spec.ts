@@ -1,10 +1,22 @@
 import type {WmsFault} from '../dev/wms/faults';
 import type {AppDriver} from './support/AppDriver';
 import {expect, test} from './support/fixtures';
-import {FLOOD_HAZARD_IN_PARK, ZONING_IN_PARK, ZONING_OUTSIDE_FLOOD_ZONE, expectPixel, showPark} from './support/layerPixels';
+import {
+  FLOOD_HAZARD_IN_PARK,
+  ZONING_IN_PARK,
+  ZONING_OUTSIDE_FLOOD_ZONE,
+  expectPixel,
+  showPark,
+} from './support/layerPixels';
 import {getLayerRow, launchWithLayers, openLayersSheet} from './support/layers';
 
-const BLOCKING_FAULTS: WmsFault[] = ['serverError', 'hang', 'notFound', 'rateLimit', 'xmlException'];
+const BLOCKING_FAULTS: WmsFault[] = [
+  'serverError',
+  'hang',
+  'notFound',
+  'rateLimit',
+  'xmlException',
+];
 
 /** Recovery waits for the app's own backoff. */
 const RECOVERY_OPTIONS = {timeout: 120_000};
@@ -20,7 +32,10 @@ async function enableFloodHazardOverZoning(app: AppDriver) {
 }
 
 for (const fault of BLOCKING_FAULTS) {
-  test(`${fault} takes only its own layer off the map, until the service recovers`, async ({app, stack}) => {
+  test(`${fault} takes only its own layer off the map, until the service recovers`, async ({
+    app,
+    stack,
+  }) => {
     stack.wms.setFault('flood-hazard', fault);
     const {floodRow, zoningRow} = await enableFloodHazardOverZoning(app);
 
@@ -35,7 +50,10 @@ for (const fault of BLOCKING_FAULTS) {
   });
 }
 
-test('intermittentNotFound marks only its own layer, until the service recovers', async ({app, stack}) => {
+test('intermittentNotFound marks only its own layer, until the service recovers', async ({
+  app,
+  stack,
+}) => {
   stack.wms.setFault('flood-hazard', 'intermittentNotFound');
   const {floodRow, zoningRow} = await enableFloodHazardOverZoning(app);
 
@@ -60,7 +78,10 @@ test('redirect leaves both layers visible', async ({app, stack}) => {
   await expectPixel(app, ZONING_OUTSIDE_FLOOD_ZONE);
 });
 
-test('slow shows its own layer as loading, then draws it', async ({app, stack}) => {
+test('slow shows its own layer as loading, then draws it', async ({
+  app,
+  stack,
+}) => {
   stack.wms.setFault('flood-hazard', 'slow');
 
   const {floodRow, zoningRow} = await enableFloodHazardOverZoning(app);
@@ -72,7 +93,9 @@ test('slow shows its own layer as loading, then draws it', async ({app, stack}) 
   await expectPixel(app, FLOOD_HAZARD_IN_PARK);
 });
 
-test('tiles that were missed offline are drawn on reconnection', async ({app}) => {
+test('tiles that were missed offline are drawn on reconnection', async ({
+  app,
+}) => {
   await launchWithLayers(app, {zoning: 1});
   await openLayersSheet(app);
   const zoningRow = getLayerRow(app, 'zoning');

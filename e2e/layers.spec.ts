@@ -1,5 +1,12 @@
 import {expect, test} from './support/fixtures';
-import {FLOOD_HAZARD_IN_PARK, ZONING_IN_PARK, ZONING_OUTSIDE_FLOOD_ZONE, blendPixel, expectPixel, showPark} from './support/layerPixels';
+import {
+  FLOOD_HAZARD_IN_PARK,
+  ZONING_IN_PARK,
+  ZONING_OUTSIDE_FLOOD_ZONE,
+  blendPixel,
+  expectPixel,
+  showPark,
+} from './support/layerPixels';
 import {
   dragLayerRow,
   getLayerRow,
@@ -13,9 +20,18 @@ import {
 } from './support/layers';
 import {dragByTouch, getScreenPoint} from './support/touch';
 
-const SIX_LAYERS = {plots: 1, utilities: 1, noise: 1, heritage: 1, precincts: 1, zoning: 1};
+const SIX_LAYERS = {
+  plots: 1,
+  utilities: 1,
+  noise: 1,
+  heritage: 1,
+  precincts: 1,
+  zoning: 1,
+};
 
-test('acceptance 3: an enabled layer appears, and 50 % opacity dims it', async ({app}) => {
+test('acceptance 3: an enabled layer appears, and 50 % opacity dims it', async ({
+  app,
+}) => {
   await app.launch();
   await openLayersSheet(app);
   await showPark(app);
@@ -32,17 +48,24 @@ test('acceptance 3: an enabled layer appears, and 50 % opacity dims it', async (
   await expectPixel(app, blendPixel(ZONING_OUTSIDE_FLOOD_ZONE, 0.5, baseColor));
 });
 
-test('opacity changes while the finger is still on the slider', async ({app}) => {
+test('opacity changes while the finger is still on the slider', async ({
+  app,
+}) => {
   await launchWithLayers(app, {'flood-hazard': 1, zoning: 1});
   await openLayersSheet(app);
   await showPark(app);
 
   await startOpacityDrag(app, 'flood-hazard', 0.25);
 
-  await expectPixel(app, blendPixel(FLOOD_HAZARD_IN_PARK, 0.25, ZONING_IN_PARK.color));
+  await expectPixel(
+    app,
+    blendPixel(FLOOD_HAZARD_IN_PARK, 0.25, ZONING_IN_PARK.color),
+  );
 });
 
-test('dragging a row by its handle changes which overlay is on top', async ({app}) => {
+test('dragging a row by its handle changes which overlay is on top', async ({
+  app,
+}) => {
   await launchWithLayers(app, {'flood-hazard': 1, zoning: 1});
   await openLayersSheet(app);
   await showPark(app);
@@ -56,7 +79,9 @@ test('dragging a row by its handle changes which overlay is on top', async ({app
 test('dragging the title expands the sheet', async ({app}) => {
   await app.launch();
   await openLayersSheet(app);
-  const title = await getScreenPoint(app.page.getByRole('heading', {name: 'Layers'}));
+  const title = await getScreenPoint(
+    app.page.getByRole('heading', {name: 'Layers'}),
+  );
 
   await dragByTouch(app.page, title, {...title, y: 100});
 
@@ -74,7 +99,9 @@ test('the last row scrolls fully into the half-height sheet', async ({app}) => {
 });
 
 for (const tabName of ['On the map', 'Catalogue']) {
-  test(`closing a legend restores the scroll position of "${tabName}"`, async ({app}) => {
+  test(`closing a legend restores the scroll position of "${tabName}"`, async ({
+    app,
+  }) => {
     await launchWithLayers(app, SIX_LAYERS);
     await openLayersSheet(app);
     await app.tapTab(tabName);
@@ -89,8 +116,13 @@ for (const tabName of ['On the map', 'Catalogue']) {
   });
 }
 
-test('a 300 × 3,000 legend keeps its size and scrolls to the details', async ({app, stack}) => {
-  await stubCatalogue(app, [{...stack.wms.getCatalogueEntry('zoning'), legendPixelRatio: 1}]);
+test('a 300 × 3,000 legend keeps its size and scrolls to the details', async ({
+  app,
+  stack,
+}) => {
+  await stubCatalogue(app, [
+    {...stack.wms.getCatalogueEntry('zoning'), legendPixelRatio: 1},
+  ]);
   await stubLegendImage(app, 300, 3000);
   await app.launch();
   await openLayersSheet(app);

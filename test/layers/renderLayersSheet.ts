@@ -1,7 +1,14 @@
 import {screen} from '@testing-library/react-native';
+import {
+  ReanimatedLogLevel,
+  configureReanimatedLogger,
+} from 'react-native-reanimated';
 
 import type {FakeDevice} from '../fakes/createFakeDevice';
 import {renderApp} from '../renderApp';
+
+// Jest's scroll view has no native tag, and Reanimated warns about that for each sortable list.
+configureReanimatedLogger({level: ReanimatedLogLevel.error});
 
 export async function renderLayersSheet(device: FakeDevice) {
   const app = await renderApp(device);

@@ -13,5 +13,10 @@ export function SheetEmptyState(props: ComponentProps<typeof EmptyState>) {
   const isExpanded = useAtomValue(isLayersSheetExpandedAtom);
   const {halfHeight} = useLayersSheetHeights();
 
-  return <EmptyState isCompact={!isExpanded && halfHeight < MIN_ILLUSTRATED_HEIGHT} {...props} />;
+  return (
+    <EmptyState
+      isCompact={!isExpanded && halfHeight < MIN_ILLUSTRATED_HEIGHT}
+      {...props}
+    />
+  );
 }
