@@ -9,7 +9,7 @@ const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${process.platform ==
 const RELEASE_SOURCE_PREFIXES = [
   'app.json',
   'build/municipality/municipality.json',
-  'core/src/',
+  'core/',
   'index.js',
   'node_modules/',
   'package.json',
