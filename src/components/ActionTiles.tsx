@@ -52,8 +52,10 @@ const Container = styled.View`
 
 const Tile = styled(Touchable)<{$isPrimary: boolean}>`
   min-height: 68px;
-  padding: 8px 2px;
-  flex: 1;
+  min-width: 24%;
+  padding: 8px 4px;
+  flex-grow: 1;
+  flex-shrink: 1;
   align-items: center;
   justify-content: center;
   gap: 4px;
