@@ -7,11 +7,14 @@ import {splitItem} from './splitItem';
 import {convertRomanNumerals, getAcronyms, getPlotTokens, toTag} from './tags';
 import {isNumberToken, tokenizeText} from './tokenize';
 
+/** A check of each word would slow the first offline query, and indexing throws on one that is not text. */
+const wordsSchema = z.custom<string[]>(Array.isArray);
+
 export const searchGroupSchema = z.object({
   kind: searchKindSchema,
-  nameWords: z.array(z.string()),
+  nameWords: wordsSchema,
   /** The words of the district, the locality and a public point's address. */
-  contextWords: z.array(z.string()),
+  contextWords: wordsSchema,
   firstItemIndex: z.number(),
   /** The number of each item, between spaces: " 1 1a 2 ". One string loads far faster than an array. */
   numbers: z.string(),

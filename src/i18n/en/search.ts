@@ -2,13 +2,14 @@ export const search = {
   filters: {
     all: 'All',
     poi: 'Public points',
+    poiShort: 'Points',
     plot: 'Plots',
     address: 'Addresses',
   },
   kinds: {poi: 'Public point', plot: 'Plot', address: 'Address'},
   precinct: 'Precinct {{number}}',
-  mapSheet: 'sheet {{number}}',
-  outdated: 'Results from the data on your phone ({{date}}) may be outdated.',
+  mapSheet: 'sheet\u00a0{{number}}',
+  outdated: 'Results may be outdated. The data was downloaded on {{date}}.',
   truncated:
     'These are the first {{limit}} results. Add a number, street or precinct.',
   intro: {

@@ -2,13 +2,14 @@ export const search = {
   filters: {
     all: 'Wszystko',
     poi: 'Punkty publiczne',
+    poiShort: 'Punkty',
     plot: 'Działki',
     address: 'Adresy',
   },
   kinds: {poi: 'Punkt publiczny', plot: 'Działka', address: 'Adres'},
   precinct: 'Obręb {{number}}',
-  mapSheet: 'arkusz {{number}}',
-  outdated: 'Wyniki z danych w telefonie ({{date}}). Mogą być nieaktualne.',
+  mapSheet: 'arkusz\u00a0{{number}}',
+  outdated: 'Wyniki mogą być nieaktualne. Dane pobrano {{date}}.',
   truncated: 'To pierwsze {{limit}} wyników. Dopisz numer, ulicę lub obręb.',
   intro: {
     title: 'Czego szukasz?',
@@ -30,7 +31,7 @@ export const search = {
   offline: {
     title: 'Brak internetu',
     description:
-      'Dane do wyszukiwania offline nie są jeszcze pobrane. Połącz się z internetem, aby szukać.',
+      'Dane do wyszukiwania offline nie są jeszcze pobrane. Połącz się z\u00a0internetem.',
   },
   unavailable: {
     title: 'Wyszukiwarka nie odpowiada',

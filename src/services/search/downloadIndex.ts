@@ -35,13 +35,13 @@ async function readPages(
     if (!page || page.etag !== etag || pageNumber > MAX_PAGE_COUNT) {
       throw new Error(`Page ${pageNumber} is not part of index ${etag}.`);
     }
-    onProgress(totalCount ? itemCount / totalCount : 0);
     await runInSlices(
       page.items,
       value => storeItem(searchItemSchema.parse(value)),
       signal,
     );
     itemCount += page.items.length;
+    onProgress(totalCount ? itemCount / totalCount : 0);
     if (page.nextQuery === undefined) {
       break;
     }
