@@ -34,7 +34,7 @@ export interface IndexPage {
 
 export class IndexTooLargeError extends Error {
   constructor(
-    maxBytes: number,
+    readonly maxBytes: number,
     readonly sizeBytes?: number,
   ) {
     super(`The search index exceeds maxBytes (${maxBytes}).`);

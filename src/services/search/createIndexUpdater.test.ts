@@ -148,6 +148,17 @@ describe('on a metered connection', () => {
     expect(search.indexUpdate.get().status).toBe(expectedStatus);
   });
 
+  it('a large index downloads when Wi-Fi connects during the first request', async () => {
+    const device = await createOutdatedDevice({totalBytes: 40_000_000});
+    device.isConnectionMetered.set(true);
+    const launch = launchApp(device);
+
+    device.isConnectionMetered.set(false);
+    const {findOffline} = await launch;
+
+    expect(await findOffline()).toEqual(NEW_ITEMS);
+  });
+
   it('a large index downloads when Wi-Fi connects', async () => {
     const device = await createOutdatedDevice({totalBytes: 40_000_000});
     device.isConnectionMetered.set(true);

@@ -21,8 +21,11 @@ export type IndexUpdate =
   | {status: 'downloading'; progress: number}
   | {status: 'waitingForWifi'; sizeBytes: number | undefined};
 
-function describeFailure(error: unknown, maxBytes: number): IndexUpdate {
-  if (error instanceof IndexTooLargeError && maxBytes === MAX_METERED_BYTES) {
+function describeFailure(error: unknown): IndexUpdate {
+  if (
+    error instanceof IndexTooLargeError &&
+    error.maxBytes === MAX_METERED_BYTES
+  ) {
     return {status: 'waitingForWifi', sizeBytes: error.sizeBytes};
   }
   return {
@@ -82,10 +85,7 @@ export function createIndexUpdater(
       getMaxBytes,
       signal,
       onProgress: progress => update.set({status: 'downloading', progress}),
-    }).then(
-      (): IndexUpdate => ({status: 'upToDate'}),
-      (error: unknown) => describeFailure(error, getMaxBytes()),
-    );
+    }).then((): IndexUpdate => ({status: 'upToDate'}), describeFailure);
     if (signal.aborted) {
       return;
     }
@@ -94,6 +94,10 @@ export function createIndexUpdater(
     failureCount = outcome.status === 'failed' ? failureCount + 1 : 0;
     scheduleCheck(getCheckDelayMs(failureCount));
     update.set(outcome);
+    // Wi-Fi was reported during the request, as happens just after a launch.
+    if (outcome.status === 'waitingForWifi' && !isConnectionMetered.get()) {
+      resumeUpdates();
+    }
   }
 
   function updateIfDue(): void {
