@@ -31,7 +31,7 @@ async function assertUnique(
   {rowNoun}: MappedLayer,
   {fields, advice}: UniqueKey,
 ): Promise<void> {
-  const values = sql.join(fields.map(field => sql`record->>${field}`));
+  const values = sql.join(fields.map(field => sql.ref(field)));
   const {
     rows: [duplicate],
   } = await sql<{key: string; first_row: number; last_row: number}>`

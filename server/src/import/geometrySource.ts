@@ -61,7 +61,7 @@ const COORDINATE_PAIRS = [
 
 /** Where the rows of a layer have their geometry. */
 export interface GeometrySource {
-  /** Takes the values of a row by field name, and gives WKT or hexadecimal WKB. */
+  /** Takes the values of a row by field name, and gives WKT, GeoJSON or hexadecimal WKB. */
   schema: z.ZodType<string>;
   srid?: number;
   isAxisOrderCertain: boolean;

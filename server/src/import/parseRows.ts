@@ -8,7 +8,7 @@ import type {SourceRow} from './sources/SourceLayer';
 export interface ParsedRow {
   rowNumber: number;
   record: DatasetRecord;
-  /** WKT or hexadecimal WKB, in the coordinates of the file. */
+  /** WKT, GeoJSON or hexadecimal WKB, in the coordinates of the file. */
   geometry: string;
 }
 

@@ -11,11 +11,12 @@ export async function publishRows(
   datasetName: DatasetName,
   {srid, isNorthingFirst}: Georeference,
 ): Promise<number> {
-  const {table, recordColumns, geometryColumns} = DATASETS[datasetName];
+  const {table, recordColumns, geometryColumns, isNumbered} =
+    DATASETS[datasetName];
   const target = sql.table(table);
 
   function selectInWgs84(column: string) {
-    const geometry = sql.ref(`staged.${column}`);
+    const geometry = sql.ref(column);
     const eastingFirst = isNorthingFirst
       ? sql`st_flipcoordinates(${geometry})`
       : geometry;
@@ -26,21 +27,21 @@ export async function publishRows(
     sql.ref(column),
   );
   const values = [
-    ...recordColumns.map(column => sql.ref(`fields.${column}`)),
+    ...recordColumns.map(column => sql.ref(column)),
     ...geometryColumns.map(selectInWgs84),
   ];
+  if (isNumbered) {
+    columns.push(sql.ref('id'));
+    values.push(sql.ref('position'));
+  }
 
   // The lock makes a second import of this dataset wait. Unlike TRUNCATE, it blocks no reader.
   await sql`lock table ${target} in exclusive mode`.execute(transaction);
   const {numDeletedRows} = await transaction
     .deleteFrom(table)
     .executeTakeFirst();
-  // A record without an id of its own gets its position among the rows.
   await sql`
-    insert into ${target} (${sql.join(columns)})
-    select ${sql.join(values)}
-    from (select *, row_number() over (order by row_number) as position from staged_rows) as staged,
-      jsonb_populate_record(null::${target}, jsonb_build_object('id', position) || record) as fields
+    insert into ${target} (${sql.join(columns)}) select ${sql.join(values)} from staged_rows
   `.execute(transaction);
 
   await sql`

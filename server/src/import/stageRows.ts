@@ -25,21 +25,44 @@ async function* groupIntoBatches(
   }
 }
 
-/** Cadastral rings often touch or cross themselves. st_makevalid keeps their outline, and leaves a valid geometry as it is. */
+async function createStagingTable(
+  transaction: Database,
+  {recordColumns}: Dataset,
+): Promise<void> {
+  const columns = [
+    sql`position integer generated always as identity, row_number integer, area geometry, location geometry`,
+    ...recordColumns.map(column => sql`${sql.ref(column)} text`),
+  ];
+  await sql`create temporary table staged_rows (${sql.join(columns)}) on commit drop`.execute(
+    transaction,
+  );
+}
+
 async function insertBatch(
   transaction: Database,
   batch: ParsedRow[],
-  {geometryType}: Dataset,
+  {geometryType, recordColumns}: Dataset,
 ): Promise<void> {
+  const columns = sql.join(
+    ['row_number', ...recordColumns].map(column => sql.ref(column)),
+  );
+  const arrays = sql.join([
+    sql`${batch.map(row => row.rowNumber)}::integer[]`,
+    ...recordColumns.map(
+      column => sql`${batch.map(row => row.record[column])}::text[]`,
+    ),
+    // No geometry holds a line feed, and one string needs no escaping.
+    sql`string_to_array(${batch.map(row => row.geometry).join('\n')}, chr(10))`,
+  ]);
+  // Cadastral rings often touch or cross themselves. st_makevalid keeps their outline.
   await sql`
     with parsed as materialized (
-      select "rowNumber", record,
-        st_collectionhomogenize(st_collectionextract(
-          st_makevalid(parse_geometry(geometry)), ${GEOMETRY_TYPE_CODES[geometryType]}
-        )) as area
-      from jsonb_to_recordset(${JSON.stringify(batch)}) as batch ("rowNumber" integer, record jsonb, geometry text)
+      select ${columns}, st_collectionhomogenize(st_collectionextract(
+        st_makevalid(parse_geometry(geometry)), ${GEOMETRY_TYPE_CODES[geometryType]}
+      )) as area
+      from unnest(${arrays}) as batch (${columns}, geometry)
     )
-    insert into staged_rows select "rowNumber", record, area, st_pointonsurface(area) from parsed
+    insert into staged_rows (${columns}, area, location) select *, st_pointonsurface(area) from parsed
   `.execute(transaction);
 }
 
@@ -52,10 +75,7 @@ export async function stageRows(
 ): Promise<number> {
   // The cost estimates of PostGIS trigger JIT compilation, which takes longer than these queries.
   await sql`set local jit = off`.execute(transaction);
-  await sql`
-    create temporary table staged_rows (row_number integer, record jsonb, area geometry, location geometry)
-    on commit drop
-  `.execute(transaction);
+  await createStagingTable(transaction, dataset);
 
   // The stream reads the next batch while the database inserts this one.
   const batches: AsyncIterable<ParsedRow[]> = Readable.from(

@@ -19,7 +19,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       area geometry(Geometry, 4326) not null,
       location geometry(Point, 4326) not null
     );
-    create index plots_area_index on plots using gist (area);
+    create index plots_area_index on plots using spgist (area);
 
     create table addresses (
       id integer primary key,
@@ -65,7 +65,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
   `.execute(database);
 
-  // Reads WKT or hexadecimal WKB. Bad syntax or a NaN vertex gives null, so that an import can name the row.
+  // Reads WKT, GeoJSON or hexadecimal WKB. Bad syntax or a NaN vertex gives null, so that an import can name the row.
   await sql`
     create function parse_geometry(source text) returns geometry language plpgsql immutable strict as $$
     declare

@@ -19,6 +19,8 @@ export interface Dataset {
   table: Exclude<keyof SearchTables, 'imports'>;
   nouns: {one: string; many: string};
   geometryType: 'point' | 'polygon';
+  /** Whether a row's `id` is its position in the file. */
+  isNumbered?: boolean;
   recordColumns: string[];
   /** `area` receives the polygon, and `location` the point or a point inside the polygon. */
   geometryColumns: ('area' | 'location')[];

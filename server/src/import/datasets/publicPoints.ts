@@ -39,8 +39,8 @@ export const publicPoints: Dataset = {
   table: 'public_points',
   nouns: {one: 'public point', many: 'public points'},
   geometryType: 'point',
+  isNumbered: true,
   recordColumns: [
-    'id',
     'name',
     'category',
     'address',

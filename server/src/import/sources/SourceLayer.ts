@@ -4,7 +4,7 @@ export interface SourceRow {
   /** Counts from 1. In a table it is the number that a spreadsheet shows. */
   rowNumber: number;
   cells: string[];
-  /** Hexadecimal WKB, in a layer with a geometry field. */
+  /** GeoJSON or hexadecimal WKB, in a layer with a geometry field. */
   geometry?: string;
 }
 

@@ -1,7 +1,6 @@
 import {writeFile} from 'node:fs/promises';
 import path from 'node:path';
 
-import {OperatorError} from '../../OperatorError';
 import type {SourceLayer, SourceOptions} from './SourceLayer';
 import {hasPlotLabelPoints, selectPlotOutlines} from './egibPlotOutlines';
 import {type GdalLayer, openGdalLayers} from './gdal';
@@ -38,7 +37,7 @@ function toSourceLayer(
   };
 }
 
-/** GDAL reads JSON and XML only in UTF-8, and accepts invalid bytes in JSON. */
+/** GDAL's XML parser knows no Polish code page, and it writes a schema file beside its input. */
 async function copyAsUtf8(
   filePath: string,
   {encoding, workspace}: SourceOptions,
@@ -61,34 +60,6 @@ export async function openGeoPackage(
   {workspace}: SourceOptions,
 ): Promise<SourceLayer[]> {
   const layers = await openGdalLayers(filePath, [], workspace);
-  return layers.map(layer => toSourceLayer(layer));
-}
-
-async function countGeoJsonGeometries(filePath: string): Promise<number> {
-  let count = 0;
-  let remainder = '';
-  for await (const chunk of readText(filePath)) {
-    const parts = (remainder + chunk).split(/"geometry"\s*:\s*\{/);
-    remainder = parts.pop() ?? '';
-    count += parts.length;
-  }
-  return count;
-}
-
-export async function openGeoJson(
-  filePath: string,
-  options: SourceOptions,
-): Promise<SourceLayer[]> {
-  const copyPath = await copyAsUtf8(filePath, options);
-  const layers = await openGdalLayers(copyPath, [], options.workspace);
-  // GDAL skips a malformed feature without an error.
-  const skippedCount =
-    (await countGeoJsonGeometries(copyPath)) - (layers[0]?.featureCount ?? 0);
-  if (skippedCount > 0) {
-    throw new OperatorError(
-      `${skippedCount} of the features cannot be read. Each needs "type": "Feature" and finite coordinates.`,
-    );
-  }
   return layers.map(layer => toSourceLayer(layer));
 }
 

@@ -6,13 +6,13 @@ import path from 'node:path';
 import {OperatorError} from '../../OperatorError';
 import type {SourceLayer, SourceOptions} from './SourceLayer';
 import {
-  openGeoJson,
   openGeoPackage,
   openGml,
   openShapefile,
   openWorkbook,
 } from './gdalFormats';
 import {openCsv} from './openCsv';
+import {openGeoJson} from './openGeoJson';
 
 type OpenFormat = (
   filePath: string,
