@@ -40,7 +40,7 @@ it('names the feature whose coordinate is not a number', async () => {
   const geoJson = buildGeoJson(buildFeature()).replace('20.984375', 'null');
 
   await expect(importGeoJson('plots', geoJson)).rejects.toThrow(
-    'feature 1: geometry.coordinates is not valid',
+    'feature 1: a coordinate is not a number',
   );
 });
 
@@ -48,7 +48,7 @@ it('refuses a second collection after the first', async () => {
   const geoJson = buildGeoJson(buildFeature()).repeat(2);
 
   await expect(importGeoJson('plots', geoJson)).rejects.toThrow(
-    'not valid JSON',
+    'not valid GeoJSON',
   );
 });
 

@@ -1,86 +1,52 @@
-import {JSONParser} from '@streamparser/json';
 import {z} from 'zod';
 
 import {OperatorError} from '../../OperatorError';
-import {RowError} from '../RowError';
+import {createFeatureSplitter} from './createFeatureSplitter';
 
-/** Besides a collection's features, these cover a file that is one feature or one geometry. */
-const PATHS = [
-  '$.features.*',
-  '$.crs',
-  '$.type',
-  '$.properties',
-  '$.geometry',
-  '$.coordinates',
-];
-
-/** PostGIS reads any other value in the place of a coordinate as 0. */
-function isNumeric(value: unknown): boolean {
-  return Array.isArray(value) ? value.every(isNumeric) : Number.isFinite(value);
-}
-
-const featureSchema = z.object({
+/** The members that the import reads from a collection, a feature or a geometry. */
+const memberSchema = z.object({
   id: z.unknown().optional(),
   properties: z.record(z.string(), z.unknown()).nullish(),
-  geometry: z
-    .looseObject({
-      type: z.string(),
-      coordinates: z.custom(isNumeric, 'Expected only numbers').optional(),
-    })
-    .nullish(),
+  geometry: z.looseObject({type: z.string()}).nullish(),
+  type: z.string().optional(),
+  coordinates: z.unknown().optional(),
+  crs: z.unknown().optional(),
 });
 
-async function* parseFeatures(
-  text: AsyncIterable<string>,
-  root: Record<string, unknown>,
-): AsyncGenerator<unknown> {
-  const features: unknown[] = [];
-  const parser = new JSONParser({paths: PATHS, keepStack: false});
-  parser.onValue = ({key, value}) => {
-    if (typeof key === 'string') {
-      root[key] = value;
-    } else {
-      features.push(value);
-    }
-  };
-  parser.onError = error => {
-    throw error instanceof OperatorError
-      ? error
-      : new OperatorError(`the content is not valid JSON (${error.message}).`);
-  };
+export type GeoJsonMembers = z.infer<typeof memberSchema>;
 
-  for await (const chunk of text) {
-    parser.write(chunk);
-    yield* features.splice(0);
-  }
-  if (!parser.isEnded) {
-    throw new OperatorError(
-      'the content is not valid JSON (it ends too early).',
-    );
-  }
-  if (root.geometry ?? root.coordinates) {
-    yield {geometry: root, ...root};
+function parseMembers(text: string, subject: string): GeoJsonMembers {
+  try {
+    return memberSchema.parse(JSON.parse(text));
+  } catch (error) {
+    const cause =
+      error instanceof z.ZodError
+        ? z.prettifyError(error)
+        : (error as Error).message;
+    throw new OperatorError(`${subject} is not valid GeoJSON.\n${cause}`);
   }
 }
 
-/** Yields the validated features of a GeoJSON text. `root` receives its other members. */
-export async function* readFeatures(text: AsyncIterable<string>, root = {}) {
-  let rowNumber = 0;
-  for await (const feature of parseFeatures(text, root)) {
-    rowNumber += 1;
-    const {data, error} = featureSchema.safeParse(feature);
-    if (error) {
-      const causes = error.issues.map(
-        issue =>
-          `${issue.path.join('.') || 'it'} is not valid (${issue.message})`,
-      );
-      throw new RowError('feature', rowNumber, `${causes.join('; ')}.`);
+/** Yields the features of a collection, or the one feature or geometry that `text` holds. */
+export async function* readFeatures(
+  text: AsyncIterable<string>,
+  onRoot?: (root: GeoJsonMembers) => void,
+): AsyncGenerator<GeoJsonMembers> {
+  const splitter = createFeatureSplitter();
+  let featureCount = 0;
+  for await (const chunk of text) {
+    for (const featureText of splitter.splitChunk(chunk)) {
+      featureCount += 1;
+      yield parseMembers(featureText, `feature ${featureCount}`);
     }
-    const {id, geometry} = data;
-    const properties: Record<string, unknown> = {
-      ...(id !== undefined && {id}),
-      ...data.properties,
-    };
-    yield {rowNumber, properties, geometry};
+  }
+
+  const root = parseMembers(splitter.getRootText(), 'the content');
+  onRoot?.(root);
+  const {type, coordinates, geometry} = root;
+  if (geometry) {
+    yield root;
+  } else if (type && coordinates) {
+    yield {geometry: {type, coordinates}};
   }
 }
