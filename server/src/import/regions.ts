@@ -1,3 +1,4 @@
+import {POLAND_BOUNDS} from '@okolica/core/geo/poland';
 import {type RawBuilder, sql} from 'kysely';
 
 import type {Database} from '../database/database';
@@ -14,10 +15,10 @@ export interface Region {
   area: RawBuilder<unknown>;
 }
 
-/** The bounding box with the territorial sea. Short segments keep its shape in a projection. */
+/** Short segments keep the shape of the box in a projection. */
 export const POLAND: Region = {
   name: 'Poland',
-  area: sql`st_segmentize(st_makeenvelope(14, 48.9, 24.2, 55.1, 4326), 0.5)`,
+  area: sql`st_segmentize(st_makeenvelope(${sql.join(POLAND_BOUNDS)}, 4326), 0.5)`,
 };
 
 const MUNICIPALITY: Region = {
