@@ -8,6 +8,7 @@ import {radius} from '@/constants/layout';
 import {usePlatform} from '@/platform/PlatformContext';
 
 import {AppText} from '../AppText';
+import {Column, Row} from '../Stack';
 
 /** Shows the whole photo in a landscape frame, over a blurred copy that fills the rest. */
 export function ReportPhoto({fileName}: {fileName: string}) {
@@ -17,12 +18,14 @@ export function ReportPhoto({fileName}: {fileName: string}) {
 
   if (failedUri === uri) {
     return (
-      <Frame>
-        <ImageOff size={28} color={color.textMuted} />
-        <AppText variant="caption" colorName="textSecondary" isCentered>
-          {t('reports.photo.missing')}
-        </AppText>
-      </Frame>
+      <MissingTile $gap={10}>
+        <ImageOff size={20} color={color.textMuted} />
+        <Column $isFlexible>
+          <AppText variant="caption" colorName="textSecondary">
+            {t('reports.photo.missing')}
+          </AppText>
+        </Column>
+      </MissingTile>
     );
   }
 
@@ -41,19 +44,20 @@ export function ReportPhoto({fileName}: {fileName: string}) {
   );
 }
 
-const Frame = styled.View`
-  width: 100%;
-  min-height: 104px;
-  align-items: center;
-  justify-content: center;
-  gap: 8px;
-  overflow: hidden;
+/** Leaves room for the remove button that the form lays over it. */
+const MissingTile = styled(Row)`
+  min-height: 68px;
+  padding: 8px 64px 8px 12px;
   border-radius: ${radius.control}px;
   background-color: ${color.fill};
 `;
 
-const PhotoFrame = styled(Frame)`
+const PhotoFrame = styled.View`
+  width: 100%;
   aspect-ratio: ${4 / 3};
+  overflow: hidden;
+  border-radius: ${radius.control}px;
+  background-color: ${color.fill};
 `;
 
 const Photo = styled.Image`

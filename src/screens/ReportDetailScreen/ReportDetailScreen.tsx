@@ -45,7 +45,6 @@ export function ReportDetailScreen({
       headerAction={
         isEditable(report) && (
           <IconButton
-            variant="filled"
             icon={Trash}
             label={t('common.delete')}
             onPress={() => setIsDeleting(true)}
