@@ -4,7 +4,7 @@ import {useEffect, useState} from 'react';
 import {type LayerFault, WMS_FAULTS, type WmsFault} from '../../wms/faults';
 
 const FAULT_LABELS: Record<WmsFault, string> = {
-  none: 'Healthy',
+  none: 'Works',
   serverError: '500',
   hang: 'Hang',
   notFound: '404',

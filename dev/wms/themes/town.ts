@@ -124,8 +124,8 @@ export const STREET_LIGHTING: Theme = {
   },
   symbols: [
     createLampSymbol('LED', 'Latarnia LED', '#2F9BE0'),
-    createLampSymbol('Sodowa', 'Latarnia sodowa', '#F59F00'),
-    createLampSymbol('Stylowa', 'Latarnia stylowa', '#A5502B'),
+    createLampSymbol('Sodowa', 'Latarnia sodowa', '#E8680C'),
+    createLampSymbol('Stylowa', 'Latarnia stylowa', '#F0AD00'),
   ],
   thumbnailZoom: 15,
 };
