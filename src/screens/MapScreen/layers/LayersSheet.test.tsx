@@ -22,7 +22,7 @@ function getRowIds() {
 
 function fireZoningSliderEvent(eventName, percent) {
   fireEvent(
-    screen.getByRole('slider', {name: 'Opacity: Zoning'}),
+    screen.getByTestId('opacity-track-zoning', {includeHiddenElements: true}),
     eventName,
     percent,
   );
@@ -137,7 +137,25 @@ describe('opacity', () => {
     expect(device.userStorage.getString('layerChoices')).toBe(storedChoices);
   });
 
-  it('saves a change that a screen reader makes', async () => {
+  it.each([
+    ['decrement', 0.95],
+    ['increment', 1],
+  ])(
+    'goes from 1 with the accessibility action %s to %d',
+    async (actionName, expectedOpacity) => {
+      const {map} = await renderWithEnabledLayers(ZONING);
+
+      fireEvent(
+        screen.getByRole('slider', {name: 'Opacity: Zoning'}),
+        'accessibilityAction',
+        {nativeEvent: {actionName}},
+      );
+
+      expect(map.getProps().overlays[0].opacity).toBe(expectedOpacity);
+    },
+  );
+
+  it('saves a change that is made without a drag', async () => {
     const {device, unmount} = await renderWithEnabledLayers(ZONING);
 
     fireZoningSliderEvent('valueChange', 95);

@@ -1,7 +1,7 @@
 import {useStore} from 'jotai';
 
 import {isLayersSheetExpandedAtom} from '@/atoms/layersSheetAtoms';
-import {viewportAtom} from '@/atoms/mapAtoms';
+import {cameraTargetAtom, viewportAtom} from '@/atoms/mapAtoms';
 import {useMapActions} from '@/hooks/useMapActions';
 import type {MapViewport} from '@/platform/MapView';
 import {usePlatform} from '@/platform/PlatformContext';
@@ -41,15 +41,23 @@ export function useZoomIntoRange() {
   const {topInset, bottomInset} = useMapLayout();
   const {halfHeight} = useLayersSheetHeights();
 
+  function getUncoveredCenter(viewport: MapViewport): LatLon {
+    const target = store.get(cameraTargetAtom);
+    if (target && target !== 'municipality' && 'center' in target) {
+      return target.center;
+    }
+    const offsetPx = (Math.min(bottomInset, halfHeight) - topInset) / 2;
+    return getPointAboveCenter(viewport, offsetPx);
+  }
+
   return (layer: WmsLayer): void => {
     const viewport = store.get(viewportAtom);
     if (!viewport) {
       return;
     }
-    const offsetPx = (Math.min(bottomInset, halfHeight) - topInset) / 2;
     store.set(isLayersSheetExpandedAtom, false);
     moveCamera({
-      center: getFocusPoint(getPointAboveCenter(viewport, offsetPx), boundary),
+      center: getFocusPoint(getUncoveredCenter(viewport), boundary),
       zoom: getNearestTileZoom(layer, viewport.zoom),
     });
   };

@@ -1,7 +1,7 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {useAtom, useStore} from 'jotai';
 import SearchX from 'lucide-react-native/icons/search-x';
-import {useMemo, useRef, useState} from 'react';
+import {memo, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import styled from 'styled-components/native';
@@ -44,7 +44,8 @@ function getItemKey(item: CatalogueItem): string {
     : `layer/${item.layer.id}`;
 }
 
-export function CatalogueList({
+/** Memoised, so that a toggle reaches the map without a layout pass of the list. */
+export const CatalogueList = memo(function CatalogueList({
   catalogueLayers,
 }: {
   catalogueLayers: WmsLayer[];
@@ -121,7 +122,7 @@ export function CatalogueList({
       }
     />
   );
-}
+});
 
 const FilterArea = styled.View`
   padding: 6px ${SCREEN_PADDING}px 0;

@@ -1,6 +1,7 @@
 import Slider from '@react-native-community/slider';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {AccessibilityActionEvent} from 'react-native';
 import styled from 'styled-components/native';
 
 import {AppText} from '@/components/AppText';
@@ -15,6 +16,7 @@ import {getChoice} from '@/services/layers/createLayerChoices';
 import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 
 const STEP_PERCENT = 5;
+const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 const SLIDER_STYLE = {flex: 1, height: MIN_TOUCH_SIZE};
 
 interface OpacitySliderProps {
@@ -47,32 +49,51 @@ export function OpacitySlider({layer, isLayerEnabled}: OpacitySliderProps) {
     if (isDragging.current) {
       choices.previewOpacity(layer, percent / 100);
     } else {
-      // A screen reader changes the value without starting or completing a drag.
+      // A hardware keyboard changes the value without starting or completing a drag.
       saveOpacity(percent);
     }
   }
 
+  function handleAccessibilityAction({nativeEvent}: AccessibilityActionEvent) {
+    const step =
+      nativeEvent.actionName === 'increment' ? STEP_PERCENT : -STEP_PERCENT;
+    saveOpacity(Math.min(Math.max(opacityPercent + step, 0), 100));
+  }
+
   return (
     <Row $isFlexible>
-      <Slider
-        style={SLIDER_STYLE}
+      {/* The native slider receives no VoiceOver adjustments, so this view handles them. */}
+      <Row
+        $isFlexible
         accessible
         role="slider"
-        accessibilityLabel={t('layers.opacity', {title: layer.title})}
+        aria-label={t('layers.opacity', {title: layer.title})}
+        aria-valuemin={0}
+        aria-valuemax={100}
         aria-valuenow={opacityPercent}
-        value={opacityPercent}
-        maximumValue={100}
-        step={STEP_PERCENT}
-        tapToSeek
-        minimumTrackTintColor={isLayerEnabled ? color.brand : color.inputBorder}
-        maximumTrackTintColor={color.outline}
-        thumbTintColor={isLayerEnabled ? color.brand : color.inputBorder}
-        onSlidingStart={() => {
-          isDragging.current = true;
-        }}
-        onValueChange={handleValueChange}
-        onSlidingComplete={saveOpacity}
-      />
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={handleAccessibilityAction}>
+        <Slider
+          testID={`opacity-track-${layer.id}`}
+          aria-hidden
+          importantForAccessibility="no"
+          style={SLIDER_STYLE}
+          value={opacityPercent}
+          maximumValue={100}
+          step={STEP_PERCENT}
+          tapToSeek
+          minimumTrackTintColor={
+            isLayerEnabled ? color.brand : color.inputBorder
+          }
+          maximumTrackTintColor={color.outline}
+          thumbTintColor={isLayerEnabled ? color.brand : color.inputBorder}
+          onSlidingStart={() => {
+            isDragging.current = true;
+          }}
+          onValueChange={handleValueChange}
+          onSlidingComplete={saveOpacity}
+        />
+      </Row>
       <Percentage
         aria-hidden
         variant="captionStrong"
