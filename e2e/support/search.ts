@@ -12,12 +12,27 @@ export async function openFirstResult(app: AppDriver, text: string) {
   await expect(app.getButton(app.t('point.report'))).toBeVisible();
 }
 
+/** The preview persists its caches asynchronously, and a read is queued behind every earlier write. */
+async function waitForCacheWrites(app: AppDriver) {
+  await app.page.evaluate(
+    () =>
+      new Promise<void>(resolve => {
+        const request = indexedDB.open('keyval-store');
+        request.onsuccess = () => {
+          const transaction = request.result.transaction('keyval');
+          transaction.objectStore('keyval').count().onsuccess = () => resolve();
+        };
+      }),
+  );
+}
+
 /** Watches the download in Settings and returns to the map. */
 export async function waitForSearchIndex(app: AppDriver) {
   await app.tapButton(app.t('map.settings'));
   await expect(app.page.getByText(app.t('search.index.upToDate'))).toBeVisible({
     timeout: 60_000,
   });
+  await waitForCacheWrites(app);
   await app.tapButton(app.t('common.back'));
 }
 
