@@ -14,7 +14,7 @@ const layerChoiceSchema = z.object({
   opacity: z.number().min(0).max(1),
 });
 
-export type LayerChoice = z.infer<typeof layerChoiceSchema>;
+type LayerChoice = z.infer<typeof layerChoiceSchema>;
 
 /** Never 0, which would make a newly enabled layer blank. */
 export function getDefaultOpacity(layer: WmsLayer): number {
