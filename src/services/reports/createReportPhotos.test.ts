@@ -69,7 +69,7 @@ it('deletes a file without a report at launch', async () => {
 
 it('keeps the photo of an unreadable report', async () => {
   const device = createDeviceWithDraft();
-  device.userStorage.set(`reports/${DRAFT.id}`, '{"id":');
+  device.userStorage.set(`report/${DRAFT.id}`, '{"id":');
 
   startTestServices(device);
   await jest.advanceTimersByTimeAsync(0);

@@ -10,7 +10,7 @@ import {
   reportSchema,
 } from './report';
 
-export const REPORT_KEY_PREFIX = 'reports/';
+export const REPORT_KEY_PREFIX = 'report/';
 
 /**
  * The stored reports and the user's changes to them. A change throws when the write fails, and is

@@ -97,7 +97,7 @@ it('offers no change to a Sent report', async () => {
 
 it('lists the other reports beside a corrupt one', async () => {
   const device = storeReports(createFakeDevice(), [buildReport('Sent')]);
-  device.userStorage.set('reports/corrupt', '{"id":');
+  device.userStorage.set('report/corrupt', '{"id":');
 
   await renderMyReports(device);
 
