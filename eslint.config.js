@@ -82,6 +82,7 @@ export default defineConfig(
         'error',
         {
           groups: [['builtin', 'external'], 'internal', ['parent', 'sibling']],
+          pathGroups: [{pattern: '@okolica/**', group: 'external'}],
           alphabetize: {order: 'asc'},
           'newlines-between': 'always',
         },
