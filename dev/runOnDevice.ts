@@ -1,3 +1,4 @@
+import {OperatorError, exitWithError} from '@okolica/server/OperatorError';
 import {
   adb,
   getAdbPath,
@@ -6,8 +7,6 @@ import {
 import {spawnSync} from 'node:child_process';
 import {existsSync} from 'node:fs';
 import {writeFile} from 'node:fs/promises';
-
-import {OperatorError, exitWithError} from '@okolica/server/OperatorError';
 
 import {APP_BUNDLE_DIRECTORY} from '../scripts/municipality/writeMunicipalityBundle';
 import {PORTS} from './defaults';

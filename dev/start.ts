@@ -1,10 +1,9 @@
+import {OperatorError, exitWithError} from '@okolica/server/OperatorError';
+import {readConfig} from '@okolica/server/config';
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import net from 'node:net';
 import {createServer} from 'vite';
-
-import {OperatorError, exitWithError} from '@okolica/server/OperatorError';
-import {readConfig} from '@okolica/server/config';
 
 import {
   APP_BUNDLE_DIRECTORY,

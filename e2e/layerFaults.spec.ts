@@ -10,12 +10,17 @@ import {
 } from './support/layerPixels';
 import {getLayerRow, launchWithLayers, openLayersSheet} from './support/layers';
 
-const BLOCKING_FAULTS: WmsFault[] = [
-  'serverError',
-  'hang',
-  'notFound',
-  'rateLimit',
-  'xmlException',
+const FAULT_CASES: [
+  fault: WmsFault,
+  status: string,
+  zoningPixel: typeof ZONING_IN_PARK,
+][] = [
+  ['serverError', 'Not responding', ZONING_IN_PARK],
+  ['hang', 'Not responding', ZONING_IN_PARK],
+  ['notFound', 'Not responding', ZONING_IN_PARK],
+  ['rateLimit', 'Not responding', ZONING_IN_PARK],
+  ['xmlException', 'Not responding', ZONING_IN_PARK],
+  ['intermittentNotFound', 'Tiles missing', ZONING_OUTSIDE_FLOOD_ZONE],
 ];
 
 /** Recovery waits for the app's own backoff. */
@@ -31,17 +36,21 @@ async function enableFloodHazardOverZoning(app: AppDriver) {
   return {floodRow, zoningRow: getLayerRow(app, 'zoning')};
 }
 
-for (const fault of BLOCKING_FAULTS) {
-  test(`${fault} takes only its own layer off the map, until the service recovers`, async ({
-    app,
-    stack,
-  }) => {
+for (const [fault, status, zoningPixel] of FAULT_CASES) {
+  test(`${fault} affects only its own layer`, async ({app, stack}) => {
     stack.wms.setFault('flood-hazard', fault);
+
     const {floodRow, zoningRow} = await enableFloodHazardOverZoning(app);
 
-    await expect(floodRow).toContainText('Not responding');
+    await expect(floodRow).toContainText(status);
     await expect(zoningRow).toContainText('Visible');
-    await expectPixel(app, ZONING_IN_PARK);
+    await expectPixel(app, zoningPixel);
+  });
+
+  test(`a layer recovers from ${fault} by itself`, async ({app, stack}) => {
+    stack.wms.setFault('flood-hazard', fault);
+    const {floodRow} = await enableFloodHazardOverZoning(app);
+    await floodRow.getByText(status).waitFor();
 
     stack.wms.setFault('flood-hazard', 'none');
 
@@ -49,23 +58,6 @@ for (const fault of BLOCKING_FAULTS) {
     await expectPixel(app, FLOOD_HAZARD_IN_PARK);
   });
 }
-
-test('intermittentNotFound marks only its own layer, until the service recovers', async ({
-  app,
-  stack,
-}) => {
-  stack.wms.setFault('flood-hazard', 'intermittentNotFound');
-  const {floodRow, zoningRow} = await enableFloodHazardOverZoning(app);
-
-  await expect(floodRow).toContainText('Tiles missing');
-  await expect(zoningRow).toContainText('Visible');
-  await expectPixel(app, ZONING_OUTSIDE_FLOOD_ZONE);
-
-  stack.wms.setFault('flood-hazard', 'none');
-
-  await expect(floodRow).toContainText('Visible', RECOVERY_OPTIONS);
-  await expectPixel(app, FLOOD_HAZARD_IN_PARK);
-});
 
 test('redirect leaves both layers visible', async ({app, stack}) => {
   stack.wms.setFault('flood-hazard', 'redirect');

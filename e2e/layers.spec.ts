@@ -1,3 +1,5 @@
+import type {AppDriver} from './support/AppDriver';
+import type {Rgb} from './support/MapDriver';
 import {expect, test} from './support/fixtures';
 import {
   FLOOD_HAZARD_IN_PARK,
@@ -29,18 +31,25 @@ const SIX_LAYERS = {
   zoning: 1,
 };
 
-test('acceptance 3: an enabled layer appears, and 50 % opacity dims it', async ({
-  app,
-}) => {
+/** Returns the colour of the base map under the layer. */
+async function enableZoning(app: AppDriver): Promise<Rgb> {
   await app.launch();
   await openLayersSheet(app);
   await showPark(app);
   await app.map.waitUntilIdle();
   const baseColor = await app.map.readPixel(ZONING_OUTSIDE_FLOOD_ZONE.point);
-
   await app.page.getByRole('switch', {name: 'Zoning plan'}).tap();
+  return baseColor;
+}
+
+test('acceptance 3: an enabled layer appears', async ({app}) => {
+  const baseColor = await enableZoning(app);
 
   await expectPixel(app, blendPixel(ZONING_OUTSIDE_FLOOD_ZONE, 0.6, baseColor));
+});
+
+test('acceptance 3: 50 % opacity dims the overlay', async ({app}) => {
+  const baseColor = await enableZoning(app);
 
   await (await startOpacityDrag(app, 'zoning', 0.5)).release();
 
@@ -116,7 +125,7 @@ for (const tabName of ['On the map', 'Catalogue']) {
   });
 }
 
-test('a 300 × 3,000 legend keeps its size and scrolls to the details', async ({
+test('a 300 × 3,000 legend at full size scrolls to the details', async ({
   app,
   stack,
 }) => {

@@ -1,8 +1,8 @@
+import {findReports} from '@okolica/server/reports/reportRepository';
 import {sql} from 'kysely';
 import sharp from 'sharp';
 
-import {findReports} from '@okolica/server/reports/reportRepository';
-
+import type {AppDriver} from './support/AppDriver';
 import {expect, test} from './support/fixtures';
 import {denyLocation} from './support/location';
 import {
@@ -21,15 +21,25 @@ test.beforeEach(async ({stack}) => {
   await sql`truncate reports restart identity`.execute(stack.database);
 });
 
-test('acceptance 8: a report submitted offline is Queued, and Sent after reconnecting', async ({
-  app,
-  stack,
-}) => {
+async function submitOffline(app: AppDriver): Promise<void> {
   await app.setDeviceState('isOnline', false);
   await openLocatedReportForm(app);
   await fillReportForm(app, DESCRIPTION);
   await app.tapButton('Send report');
+}
+
+test('acceptance 8: a report submitted offline is Queued', async ({app}) => {
+  await submitOffline(app);
+
   await expect(app.getText('Queued')).toBeVisible();
+});
+
+test('acceptance 8: a queued report is Sent after reconnecting', async ({
+  app,
+  stack,
+}) => {
+  await submitOffline(app);
+  await app.getText('Queued').waitFor();
 
   await app.setDeviceState('isOnline', true);
 

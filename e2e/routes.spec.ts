@@ -1,6 +1,6 @@
 import {readFile} from 'node:fs/promises';
 
-import {buildPointNorth} from '@test/builders/storeRoutes';
+import {buildPointNorth} from '@test/builders/routes';
 
 import {type Rgb, getColorDistance} from './support/MapDriver';
 import {expect, test} from './support/fixtures';

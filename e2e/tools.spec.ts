@@ -1,4 +1,4 @@
-import {buildPlace, buildPlaceEntries} from '@test/builders/buildPlace';
+import {buildPlace, buildPlaceEntries} from '@test/builders/places';
 
 import type {AppDriver} from './support/AppDriver';
 import {expect, test} from './support/fixtures';

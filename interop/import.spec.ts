@@ -1,7 +1,3 @@
-import {expect, test} from '@playwright/test';
-import {execFileSync} from 'node:child_process';
-import path from 'node:path';
-
 import {getBounds} from '@okolica/core/geo/bounds';
 import type {SearchItem} from '@okolica/core/search/searchItem';
 import {
@@ -12,6 +8,9 @@ import {migrateDatabase} from '@okolica/server/database/migrate';
 import {importFile} from '@okolica/server/import/importFile';
 import {readPublication} from '@okolica/server/search/searchItemRepository';
 import type {DatasetName} from '@okolica/server/search/tables';
+import {expect, test} from '@playwright/test';
+import {execFileSync} from 'node:child_process';
+import path from 'node:path';
 
 import {
   type TemporaryDatabase,

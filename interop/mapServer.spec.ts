@@ -1,7 +1,6 @@
-import {writeFile} from 'node:fs/promises';
-
 import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 import {replaceCatalogue} from '@okolica/server/catalogue/catalogueRepository';
+import {writeFile} from 'node:fs/promises';
 
 import {runOperator} from '../dev/backend/runOperator';
 import {expect, test} from '../e2e/support/fixtures';

@@ -1,6 +1,3 @@
-import {expect, test} from '@playwright/test';
-import {execFileSync} from 'node:child_process';
-
 import {
   type Database,
   connectDatabase,
@@ -11,6 +8,9 @@ import {
   findReports,
   saveReport,
 } from '@okolica/server/reports/reportRepository';
+import {expect, test} from '@playwright/test';
+import {execFileSync} from 'node:child_process';
+
 import {buildSubmission, createImage} from '@test/server/reportRequests';
 
 import {

@@ -1,9 +1,8 @@
-import {expect, test} from '@playwright/test';
-import {readFile} from 'node:fs/promises';
-
 import {labelFeatures} from '@okolica/core/wms/featureInfo/labelFeatures';
 import {parseFeatureInfo} from '@okolica/core/wms/featureInfo/parseFeatureInfo';
 import {parseCatalogue} from '@okolica/server/catalogue/parseCatalogue';
+import {expect, test} from '@playwright/test';
+import {readFile} from 'node:fs/promises';
 
 import {runOperator} from '../dev/backend/runOperator';
 import {createHttpServer, listenOnLoopback} from '../dev/wms/httpServer';

@@ -1,10 +1,9 @@
-import {sql} from 'kysely';
-import {randomUUID} from 'node:crypto';
-
 import {
   type Database,
   connectDatabase,
 } from '@okolica/server/database/database';
+import {sql} from 'kysely';
+import {randomUUID} from 'node:crypto';
 
 import {DATABASE_URL} from '../defaults';
 

@@ -1,4 +1,5 @@
 import {readPublication} from '@okolica/server/search/searchItemRepository';
+
 import {setUpTestServer} from '@test/server/setUpTestServer';
 
 import {BOROWIN_DIRECTORY} from '../defaults';

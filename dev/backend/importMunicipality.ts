@@ -1,8 +1,7 @@
-import path from 'node:path';
-
 import type {Database} from '@okolica/server/database/database';
 import {importFile} from '@okolica/server/import/importFile';
 import {DATASET_NAMES, type DatasetName} from '@okolica/server/search/tables';
+import path from 'node:path';
 
 export const MUNICIPALITY_FILES: Record<DatasetName, string> = {
   boundary: 'boundary.geojson',

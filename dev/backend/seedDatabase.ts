@@ -1,8 +1,7 @@
-import {sql} from 'kysely';
-
 import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 import {replaceCatalogue} from '@okolica/server/catalogue/catalogueRepository';
 import type {Database} from '@okolica/server/database/database';
+import {sql} from 'kysely';
 
 import {readMunicipality} from '../../scripts/municipality/readMunicipality';
 import {importMunicipality} from './importMunicipality';

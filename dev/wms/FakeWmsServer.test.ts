@@ -1,9 +1,8 @@
-import sharp from 'sharp';
-
 import {buildFeatureInfoUrl} from '@okolica/core/wms/featureInfo/buildFeatureInfoUrl';
 import {parseFeatureInfo} from '@okolica/core/wms/featureInfo/parseFeatureInfo';
 import {buildTileUrl} from '@okolica/core/wms/getMapUrl';
 import {getNearbyTile} from '@okolica/core/wms/nearbyTile';
+import sharp from 'sharp';
 
 import {BOROWIN_DIRECTORY} from '../defaults';
 import {FakeWmsServer} from './FakeWmsServer';

@@ -1,7 +1,6 @@
+import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 import type {FastifyInstance} from 'fastify';
 import {z} from 'zod';
-
-import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 
 import {FeatureStore} from './FeatureStore';
 import {LayerHost, type WmsRequest} from './LayerHost';

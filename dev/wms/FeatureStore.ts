@@ -1,9 +1,9 @@
+import {type Bounds, getBounds} from '@okolica/core/geo/bounds';
+import {parsePlotId} from '@okolica/core/search/plotId';
 import type {FeatureCollection, Geometry, GeometryCollection} from 'geojson';
 import {existsSync} from 'node:fs';
 import {readFile} from 'node:fs/promises';
 import path from 'node:path';
-
-import {type Bounds, getBounds} from '@okolica/core/geo/bounds';
 
 export interface MapFeature {
   geometry: Exclude<Geometry, GeometryCollection>;
@@ -16,9 +16,11 @@ type LayerFile = FeatureCollection<
   MapFeature['properties']
 >;
 
-/** A plot's number is the last segment of its cadastral identifier. */
 function addPlotNumber(properties: MapFeature['properties']) {
-  return {...properties, number: String(properties.id).replace(/^.*\./, '')};
+  return {
+    ...properties,
+    number: parsePlotId(String(properties.id))?.plotNumber ?? '',
+  };
 }
 
 /** Reads a layer's GeoJSON file on first use, so that a city's plots do not delay start-up. */

@@ -1,9 +1,10 @@
 import type {Place} from '@okolica/core/places/place';
+
 import {
   buildPlace,
   buildPlaceEntries,
   buildSquareGeometry,
-} from '@test/builders/buildPlace';
+} from '@test/builders/places';
 
 import type {AppDriver} from '../support/AppDriver';
 import {test} from '../support/fixtures';

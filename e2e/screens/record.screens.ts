@@ -1,5 +1,6 @@
 import {MAX_ROUTE_POINT_COUNT} from '@okolica/core/routes/route';
-import {buildRoutePoints, buildStraightTrack} from '@test/builders/storeRoutes';
+
+import {buildRoutePoints, buildStraightTrack} from '@test/builders/routes';
 
 import {BOROWIN_WALK} from '../../dev/borowinWalk';
 import type {AppDriver} from '../support/AppDriver';

@@ -1,4 +1,4 @@
-import {type RouteInput, buildRoutePoints} from '@test/builders/storeRoutes';
+import {type RouteInput, buildRoutePoints} from '@test/builders/routes';
 
 import {BOROWIN_WALK} from '../../dev/borowinWalk';
 import type {AppDriver} from '../support/AppDriver';

@@ -1,8 +1,8 @@
+import type {Language} from '@okolica/core/language';
 import type {Locator, Page} from '@playwright/test';
 import type {TFunction} from 'i18next';
 
 import {createI18n} from '@/i18n/createI18n';
-import type {Language} from '@okolica/core/language';
 
 import {PREVIEW_CONFIG_PATH} from '../../dev/preview/PreviewConfig';
 import {MapDriver} from './MapDriver';

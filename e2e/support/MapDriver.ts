@@ -1,8 +1,7 @@
+import {type LatLon, toPosition} from '@okolica/core/geo/geometry';
 import {type JSHandle, type Locator, type Page, expect} from '@playwright/test';
 import type {Map} from 'maplibre-gl';
 import sharp from 'sharp';
-
-import {type LatLon, toPosition} from '@okolica/core/geo/geometry';
 
 import type {MapContainer} from '../../dev/preview/map/BrowserMapView';
 import {type ScreenPoint, startTouch, waitForFrames} from './touch';

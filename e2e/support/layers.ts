@@ -1,7 +1,6 @@
+import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 import type {Locator} from '@playwright/test';
 import sharp from 'sharp';
-
-import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 
 import type {AppDriver} from './AppDriver';
 import {dragByTouch, getScreenPoint, startTouch} from './touch';

@@ -1,5 +1,6 @@
 import type {LatLon} from '@okolica/core/geo/geometry';
-import {type RouteInput, storeRoutes} from '@test/builders/storeRoutes';
+
+import {type RouteInput, storeRoutes} from '@test/builders/routes';
 import {FakeKeyValueStore} from '@test/fakes/FakeKeyValueStore';
 
 import type {AppDriver} from './AppDriver';

@@ -1,13 +1,12 @@
-import {readFile} from 'node:fs/promises';
-import path from 'node:path';
-import {z} from 'zod';
-
 import {areaGeometrySchema} from '@okolica/core/geo/geometry';
 import {
   type Municipality,
   municipalityDetailsSchema,
 } from '@okolica/core/municipality';
 import {OperatorError} from '@okolica/server/OperatorError';
+import {readFile} from 'node:fs/promises';
+import path from 'node:path';
+import {z} from 'zod';
 
 const boundaryFileSchema = z.object({
   features: z.tuple([z.object({geometry: areaGeometrySchema})]),

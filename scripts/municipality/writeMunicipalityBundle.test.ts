@@ -1,5 +1,7 @@
 import {pointToTile} from '@mapbox/tilebelt';
 import {validateStyleMin} from '@maplibre/maplibre-gl-style-spec';
+import {getBounds, getBoundsCenter} from '@okolica/core/geo/bounds';
+import {municipalitySchema} from '@okolica/core/municipality';
 import {
   existsSync,
   mkdtempSync,
@@ -13,9 +15,7 @@ import sharp from 'sharp';
 
 import {MAP_FONTS} from '@/map/mapAssets';
 import {buildMapStyle} from '@/map/style/buildMapStyle';
-import {getBounds, getBoundsCenter} from '@okolica/core/geo/bounds';
-import {municipalitySchema} from '@okolica/core/municipality';
-import {readGlyphs, readLabels} from '@test/readMapAssets';
+import {readGlyphs, readLabels} from '@test/map/readMapAssets';
 
 import {writeMunicipalityBundle} from './writeMunicipalityBundle';
 

@@ -1,9 +1,9 @@
+import {getBounds} from '@okolica/core/geo/bounds';
+import type {Municipality} from '@okolica/core/municipality';
 import {rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 
 import {MAP_FONTS} from '@/map/mapAssets';
-import {getBounds} from '@okolica/core/geo/bounds';
-import type {Municipality} from '@okolica/core/municipality';
 
 import {readMunicipality} from './readMunicipality';
 import {writeGlyphs} from './writeGlyphs';

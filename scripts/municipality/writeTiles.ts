@@ -1,12 +1,12 @@
 import {pointToTile} from '@mapbox/tilebelt';
+import type {Bounds} from '@okolica/core/geo/bounds';
+import {OperatorError} from '@okolica/server/OperatorError';
 import {openAsBlob} from 'node:fs';
 import {access, mkdir, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {FileSource, PMTiles} from 'pmtiles';
 
 import {BASE_MAP_MAX_ZOOM, BASE_MAP_MIN_ZOOM} from '@/map/mapAssets';
-import type {Bounds} from '@okolica/core/geo/bounds';
-import {OperatorError} from '@okolica/server/OperatorError';
 
 /** About 15 km: a phone shows this much around a municipality that fits its width. */
 const MARGIN_DEGREES = 0.15;

@@ -1,8 +1,7 @@
+import {OperatorError} from '@okolica/server/OperatorError';
 import {readFile} from 'node:fs/promises';
 import {parseEnv} from 'node:util';
 import {z} from 'zod';
-
-import {OperatorError} from '@okolica/server/OperatorError';
 
 const releaseConfigSchema = z.object({
   API_URL: z.url({

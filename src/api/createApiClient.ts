@@ -1,7 +1,7 @@
+import type {Language} from '@okolica/core/language';
 import axios, {type AxiosInstance} from 'axios';
 
 import type {Platform} from '@/platform/Platform';
-import type {Language} from '@okolica/core/language';
 
 import {limitResponseSize} from './limitResponseSize';
 

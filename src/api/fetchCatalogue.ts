@@ -1,7 +1,6 @@
+import {type WmsLayer, wmsLayerSchema} from '@okolica/core/wms/wmsLayer';
 import type {AxiosInstance} from 'axios';
 import {z} from 'zod';
-
-import {type WmsLayer, wmsLayerSchema} from '@okolica/core/wms/wmsLayer';
 
 /** Drops invalid entries and repeated ids. Rejects when the response has entries and none is valid. */
 export async function fetchCatalogue(

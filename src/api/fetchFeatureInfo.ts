@@ -1,5 +1,3 @@
-import type {AxiosInstance} from 'axios';
-
 import type {LatLon} from '@okolica/core/geo/geometry';
 import {buildFeatureInfoUrl} from '@okolica/core/wms/featureInfo/buildFeatureInfoUrl';
 import {
@@ -9,6 +7,7 @@ import {
 import {parseFeatureInfo} from '@okolica/core/wms/featureInfo/parseFeatureInfo';
 import type {QueryableLayer} from '@okolica/core/wms/wmsLayer';
 import {getNearestTileZoom} from '@okolica/core/wms/zoomRange';
+import type {AxiosInstance} from 'axios';
 
 export interface FeatureQuery {
   layer: QueryableLayer;

@@ -1,11 +1,11 @@
-import type {AxiosInstance, AxiosResponse} from 'axios';
-import {z} from 'zod';
-
-import type {Photos} from '@/platform/Photos';
 import {
   type ReportInput,
   reportReceiptSchema,
 } from '@okolica/core/reports/reportInput';
+import type {AxiosInstance, AxiosResponse} from 'axios';
+import {z} from 'zod';
+
+import type {Photos} from '@/platform/Photos';
 
 /** 2 MB take 131 s at 128 kbit/s. */
 const PHOTO_UPLOAD_TIMEOUT_MS = 180_000;
@@ -23,7 +23,7 @@ export type PostReportResult =
   | {outcome: 'accepted'; serverId: string}
   | {
       outcome: 'noResponse' | 'unexpectedResponse' | 'serverError' | 'refused';
-      /** The server's own words, if it gave any. */
+      /** `message` of the error response, if it has one. */
       message?: string;
     }
   | {outcome: 'rateLimited'; retryAfterMs: number | null};

@@ -1,6 +1,5 @@
-import {AxiosError, type AxiosInstance, isAxiosError} from 'axios';
-
 import {hasImageSignature} from '@okolica/core/wms/imageSignature';
+import {AxiosError, type AxiosInstance, isAxiosError} from 'axios';
 
 export type ProbeResult = 'image' | 'error' | 'timeout';
 

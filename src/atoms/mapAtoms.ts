@@ -1,8 +1,8 @@
+import type {LatLon} from '@okolica/core/geo/geometry';
+import type {SearchItem} from '@okolica/core/search/searchItem';
 import {atom} from 'jotai';
 
 import type {CameraTarget, MapViewport} from '@/platform/MapView';
-import type {LatLon} from '@okolica/core/geo/geometry';
-import type {SearchItem} from '@okolica/core/search/searchItem';
 
 export type MapSheetState =
   | {type: 'layers'}

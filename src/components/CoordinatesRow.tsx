@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
-
-import {useSetting} from '@/hooks/useSetting';
 import {formatCs92, formatWgs84} from '@okolica/core/coordinates/formatPoint';
 import type {LatLon} from '@okolica/core/geo/geometry';
 import {isInPolandBounds} from '@okolica/core/geo/poland';
+import {useTranslation} from 'react-i18next';
+
+import {useSetting} from '@/hooks/useSetting';
 
 import {DetailRow} from './DetailRow';
 

@@ -1,19 +1,30 @@
 import {act, screen} from '@testing-library/react-native';
 
-import {createLocatedDevice, renderReportForm} from '@test/renderReports';
+import {tapMap} from '@test/map/mapQueries';
+import {
+  createLocatedDevice,
+  renderReportForm,
+} from '@test/reports/renderReports';
 
 const GPS_POINT = {lat: 52.11, lon: 21.01};
 const TAPPED_POINT = {lat: 52.09, lon: 20.99};
 
-function tapMap(map, point = TAPPED_POINT) {
-  return act(async () => map.getProps().onPress(point));
-}
-
-it('fills itself from GPS and then turns GPS off', async () => {
-  const {device, map} = await renderReportForm(createLocatedDevice());
+it('fills itself from GPS', async () => {
+  const {map} = await renderReportForm(createLocatedDevice());
 
   expect(map.getProps().marker.point).toEqual(GPS_POINT);
+});
+
+it('turns GPS off once it is filled', async () => {
+  const {device} = await renderReportForm(createLocatedDevice());
+
   expect(device.geolocation.isWatching).toBe(false);
+});
+
+it('says that it is still locating while the fix is too coarse', async () => {
+  await renderReportForm(createLocatedDevice(300));
+
+  expect(screen.getByText(/your location…/)).toBeOnTheScreen();
 });
 
 it('places no pin from a fix that is accurate only to kilometres', async () => {
@@ -24,7 +35,7 @@ it('places no pin from a fix that is accurate only to kilometres', async () => {
 
 it('keeps a tapped pin when a fix arrives later', async () => {
   const {device, map} = await renderReportForm(createLocatedDevice(3000));
-  await tapMap(map);
+  await tapMap(map, TAPPED_POINT);
 
   await act(async () => device.geolocation.emitFix(GPS_POINT));
 
@@ -39,9 +50,9 @@ it('moves the pin to where it is dragged', async () => {
   expect(map.getProps().marker.point).toEqual(TAPPED_POINT);
 });
 
-it('asks for the permission and moves the pin on Use my location', async () => {
+it('moves the pin to the fix on Use my location', async () => {
   const {device, map, pressControl} = await renderReportForm();
-  await tapMap(map);
+  await tapMap(map, TAPPED_POINT);
   device.geolocation.emitFix(GPS_POINT);
 
   await pressControl('Use my location');
@@ -52,7 +63,7 @@ it('asks for the permission and moves the pin on Use my location', async () => {
 it('keeps the pin that was placed on the full screen', async () => {
   const {map, pressControl} = await renderReportForm();
   await pressControl('Enlarge the map');
-  await tapMap(map);
+  await tapMap(map, TAPPED_POINT);
 
   await pressControl('Done');
 

@@ -1,10 +1,10 @@
+import {type LatLon, isInsideArea} from '@okolica/core/geo/geometry';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useLocationRequest} from '@/hooks/useLocationRequest';
 import {usePlatform} from '@/platform/PlatformContext';
-import {type LatLon, isInsideArea} from '@okolica/core/geo/geometry';
 
 import {AppText} from './AppText';
 import {FormField} from './FormField';
@@ -15,10 +15,12 @@ import {LocationStatusNotice} from './LocationStatusNotice';
 import {Notice} from './Notice';
 import {Column} from './Stack';
 
+export type PointSource = 'gps' | 'pin';
+
 interface LocationFieldProps {
   label: string;
   value: LatLon | null;
-  onChange: (point: LatLon) => void;
+  onChange: (point: LatLon, source: PointSource) => void;
   error?: string;
 }
 
@@ -32,12 +34,14 @@ export function LocationField({
   const {t} = useTranslation();
   const {boundary} = usePlatform().municipality;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const locationRequest = useLocationRequest(value === null, onChange);
+  const locationRequest = useLocationRequest(value === null, point =>
+    onChange(point, 'gps'),
+  );
 
   function handlePinChange(point: LatLon) {
     // A fix that arrives later must not move the user's pin.
     locationRequest.cancel();
-    onChange(point);
+    onChange(point, 'pin');
   }
 
   const mapProps = {
@@ -53,7 +57,7 @@ export function LocationField({
           {t(`reports.locationField.${value ? 'dragHint' : 'tapHint'}`)}
         </AppText>
       )}
-      {locationRequest.isPending && <LocationStatusNotice />}
+      {locationRequest.isPending && <LocationStatusNotice isWaiting />}
       {value && !isInsideArea(value, boundary) && (
         <Notice
           tone="warning"

@@ -1,3 +1,5 @@
+import {getBounds} from '@okolica/core/geo/bounds';
+import type {LatLon} from '@okolica/core/geo/geometry';
 import {useStore} from 'jotai';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
@@ -9,8 +11,6 @@ import {viewportAtom} from '@/atoms/mapAtoms';
 import {color} from '@/constants/color';
 import type {CameraTarget} from '@/platform/MapView';
 import {usePlatform} from '@/platform/PlatformContext';
-import {getBounds} from '@okolica/core/geo/bounds';
-import type {LatLon} from '@okolica/core/geo/geometry';
 
 import {BaseMap} from './BaseMap';
 import {IconButton} from './IconButton';

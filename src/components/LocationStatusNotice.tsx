@@ -8,8 +8,15 @@ import {useServices} from '@/hooks/useServices';
 
 import {Notice} from './Notice';
 
+interface LocationStatusNoticeProps {
+  /** The caller needs a newer or more accurate fix than the current one. */
+  isWaiting?: boolean;
+}
+
 /** Says why there is no precise fix, with the action that helps. Renders nothing while there is one. */
-export function LocationStatusNotice() {
+export function LocationStatusNotice({
+  isWaiting = false,
+}: LocationStatusNoticeProps) {
   const {t} = useTranslation();
   const {location} = useServices();
   const status = useObservableSelector(location.state, state => state.status);
@@ -25,7 +32,7 @@ export function LocationStatusNotice() {
       />
     );
   }
-  return status === 'waiting' ? (
+  return isWaiting || status === 'waiting' ? (
     <Notice icon={Satellite} text={t('location.waiting')} />
   ) : null;
 }

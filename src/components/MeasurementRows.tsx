@@ -1,7 +1,7 @@
+import type {MeasuredGeometry} from '@okolica/core/measure/measurement';
 import {useTranslation} from 'react-i18next';
 
 import {useDescribeGeometry} from '@/hooks/useDescribeGeometry';
-import type {MeasuredGeometry} from '@okolica/core/measure/measurement';
 
 import {DetailRow} from './DetailRow';
 import {Column} from './Stack';

@@ -1,8 +1,8 @@
+import {PLACE_RATINGS} from '@okolica/core/places/place';
 import Star from 'lucide-react-native/icons/star';
 import {useTranslation} from 'react-i18next';
 
 import {color} from '@/constants/color';
-import {PLACE_RATINGS} from '@okolica/core/places/place';
 
 import {Row} from './Stack';
 

@@ -1,3 +1,4 @@
+import type {PlaceCategory} from '@okolica/core/places/place';
 import type {LucideIcon} from 'lucide-react-native';
 import Baby from 'lucide-react-native/icons/baby';
 import Binoculars from 'lucide-react-native/icons/binoculars';
@@ -6,8 +7,6 @@ import Star from 'lucide-react-native/icons/star';
 import Trees from 'lucide-react-native/icons/trees';
 import Utensils from 'lucide-react-native/icons/utensils';
 import Volleyball from 'lucide-react-native/icons/volleyball';
-
-import type {PlaceCategory} from '@okolica/core/places/place';
 
 /** The map's markers, drawn in scripts/municipality/spriteImages.ts, carry the same icons. */
 export const PLACE_ICONS: Record<PlaceCategory, LucideIcon> = {

@@ -1,10 +1,9 @@
-import {useTranslation} from 'react-i18next';
-
 import {getAreaM2} from '@okolica/core/geo/area';
 import {
   type MeasuredGeometry,
   getLengthM,
 } from '@okolica/core/measure/measurement';
+import {useTranslation} from 'react-i18next';
 
 import {useFormatters} from './useFormatters';
 

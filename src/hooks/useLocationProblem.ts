@@ -32,8 +32,20 @@ export function useLocationProblem(): LocationProblem | null {
     return null;
   }
   const needsSystemSettings = type !== 'notAsked' && type !== 'denied';
-  const openSettings =
-    type === 'servicesOff' ? geolocation.openLocationSettings : openAppSettings;
+
+  async function openSettings(): Promise<void> {
+    if (type === 'servicesOff') {
+      return geolocation.openLocationSettings();
+    }
+    // Only a request reveals that the user has reset a blocked permission.
+    if (
+      type !== 'blocked' ||
+      (await location.requestPermission()).status === 'blocked'
+    ) {
+      return openAppSettings();
+    }
+  }
+
   return {
     title: t(`location.${type}.title`),
     description: t(`location.${type}.description`),

@@ -1,6 +1,7 @@
+import type {Place} from '@okolica/core/places/place';
+
 import {useObservableSelector} from '@/hooks/useObservable';
 import {useServices} from '@/hooks/useServices';
-import type {Place} from '@okolica/core/places/place';
 
 export function usePlace(placeId: string | undefined): Place | undefined {
   const {places} = useServices();

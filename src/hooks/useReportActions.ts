@@ -7,11 +7,11 @@ import {useStorageWrite} from './useStorageWrite';
 export function useReportActions(report: Report) {
   const {reports} = useServices();
   const navigation = useStackNavigation();
-  const runWrite = useStorageWrite();
+  const runStorageWrite = useStorageWrite();
 
   return {
     editReport: () => navigation.navigate('ReportForm', {reportId: report.id}),
-    retryReport: () => runWrite(() => reports.retryReport(report.id)),
-    sendNow: () => runWrite(() => reports.sendNow(report.id)),
+    retryReport: () => runStorageWrite(() => reports.retryReport(report.id)),
+    sendNow: () => runStorageWrite(() => reports.sendNow(report.id)),
   };
 }

@@ -9,7 +9,7 @@ import {useObservable} from './useObservable';
 import {useServices} from './useServices';
 
 interface ReportProgress {
-  /** Where the report stands and what happens next. */
+  /** The report's status and what happens next. */
   text: string;
   canSendNow?: boolean;
 }
@@ -53,5 +53,8 @@ export function useReportProgress(report: Report): ReportProgress {
           number: report.failedAttemptCount + 1,
           total: MAX_ATTEMPT_COUNT,
         });
-  return {text: `${describeError({code})}\n${schedule}`, canSendNow: true};
+  return {
+    text: `${describeError({code})}\n${schedule}`,
+    canSendNow: code !== 'rateLimited',
+  };
 }

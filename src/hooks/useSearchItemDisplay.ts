@@ -1,3 +1,5 @@
+import {parsePlotId} from '@okolica/core/search/plotId';
+import type {SearchItem, SearchKind} from '@okolica/core/search/searchItem';
 import type {TFunction} from 'i18next';
 import type {LucideIcon} from 'lucide-react-native';
 import Building2 from 'lucide-react-native/icons/building-2';
@@ -13,8 +15,6 @@ import Volleyball from 'lucide-react-native/icons/volleyball';
 import {useTranslation} from 'react-i18next';
 
 import type {Tone} from '@/constants/color';
-import {parsePlotId} from '@okolica/core/search/plotId';
-import type {SearchItem, SearchKind} from '@okolica/core/search/searchItem';
 
 const KIND_STYLES: Record<SearchKind, {icon: LucideIcon; tone: Tone}> = {
   poi: {icon: Building2, tone: 'success'},

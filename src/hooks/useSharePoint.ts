@@ -1,8 +1,8 @@
+import {buildShareText} from '@okolica/core/coordinates/formatPoint';
+import type {LatLon} from '@okolica/core/geo/geometry';
 import {useTranslation} from 'react-i18next';
 
 import {usePlatform} from '@/platform/PlatformContext';
-import {buildShareText} from '@okolica/core/coordinates/formatPoint';
-import type {LatLon} from '@okolica/core/geo/geometry';
 
 import {useToast} from './useToast';
 

@@ -1,6 +1,5 @@
-import {createInstance, type i18n} from 'i18next';
-
 import type {Language} from '@okolica/core/language';
+import {createInstance, type i18n} from 'i18next';
 
 import {en} from './en';
 import {pl} from './pl';

@@ -1,6 +1,6 @@
+import type {Language} from '@okolica/core/language';
 import dayjs from 'dayjs';
 
-import type {Language} from '@okolica/core/language';
 import 'dayjs/locale/pl.js';
 
 const LOCALE_TAGS = {pl: 'pl-PL', en: 'en-GB'} as const;

@@ -1,6 +1,7 @@
-import type {CameraTarget} from '@/platform/MapView';
 import {expandBounds, getBounds} from '@okolica/core/geo/bounds';
 import type {SearchItem} from '@okolica/core/search/searchItem';
+
+import type {CameraTarget} from '@/platform/MapView';
 
 const POINT_ZOOM = 17;
 /** Keeps a small plot's neighbours in view. */

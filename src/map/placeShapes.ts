@@ -1,9 +1,10 @@
-import {color} from '@/constants/color';
-import type {CameraTarget, ShapeSource} from '@/platform/MapView';
 import {expandBounds, getBounds} from '@okolica/core/geo/bounds';
 import {toPosition} from '@okolica/core/geo/geometry';
 import type {MeasuredGeometry} from '@okolica/core/measure/measurement';
 import type {Place} from '@okolica/core/places/place';
+
+import {color} from '@/constants/color';
+import type {CameraTarget, ShapeSource} from '@/platform/MapView';
 
 import {SHAPE_ANCHORS} from './anchors';
 import {buildGeometryLayers} from './geometryLayers';

@@ -1,12 +1,12 @@
+import {expandBounds} from '@okolica/core/geo/bounds';
+import {toPosition} from '@okolica/core/geo/geometry';
+import type {RoutePoint} from '@okolica/core/routes/route';
+import {getTrackBounds, splitIntoSegments} from '@okolica/core/routes/track';
 import type {Feature} from 'geojson';
 
 import {color} from '@/constants/color';
 import type {CameraTarget, ShapeLayer, ShapeSource} from '@/platform/MapView';
 import type {PointChunk} from '@/services/routes/createRouteStore';
-import {expandBounds} from '@okolica/core/geo/bounds';
-import {toPosition} from '@okolica/core/geo/geometry';
-import type {RoutePoint} from '@okolica/core/routes/route';
-import {getTrackBounds, splitIntoSegments} from '@okolica/core/routes/track';
 
 import {SHAPE_ANCHORS} from './anchors';
 
@@ -118,6 +118,6 @@ export function buildEndpointSource(
 }
 
 /** `points` must not be empty. */
-export function getTrackCameraTarget(points: RoutePoint[]): CameraTarget {
+export function getTrackTarget(points: RoutePoint[]): CameraTarget {
   return {bounds: expandBounds(getTrackBounds(points), MIN_VIEW_SIZE_M)};
 }

@@ -1,12 +1,9 @@
-import Trash from 'lucide-react-native/icons/trash';
+import type {Place} from '@okolica/core/places/place';
 import {useTranslation} from 'react-i18next';
 
 import {useServices} from '@/hooks/useServices';
-import {useStorageWrite} from '@/hooks/useStorageWrite';
-import {useToast} from '@/hooks/useToast';
-import type {Place} from '@okolica/core/places/place';
 
-import {ConfirmSheet} from './ConfirmSheet';
+import {ConfirmDeleteSheet} from './ConfirmDeleteSheet';
 
 interface DeletePlaceSheetProps {
   place: Place;
@@ -16,25 +13,14 @@ interface DeletePlaceSheetProps {
 export function DeletePlaceSheet({place, onClose}: DeletePlaceSheetProps) {
   const {t} = useTranslation();
   const {places} = useServices();
-  const writeStorage = useStorageWrite();
-  const showToast = useToast();
-
-  function handleConfirm() {
-    onClose();
-    if (writeStorage(() => places.removePlace(place.id))) {
-      showToast(t('places.deleted'));
-    }
-  }
 
   return (
-    <ConfirmSheet
-      icon={Trash}
-      tone="danger"
+    <ConfirmDeleteSheet
       title={t('places.deleteTitle')}
       description={t('places.deleteDescription', {name: place.name})}
-      confirmLabel={t('common.delete')}
-      onConfirm={handleConfirm}
-      onCancel={onClose}
+      successText={t('places.deleted')}
+      onDelete={() => places.deletePlace(place.id)}
+      onClose={onClose}
     />
   );
 }

@@ -1,11 +1,8 @@
-import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 
 import {useServices} from '@/hooks/useServices';
-import {useStorageWrite} from '@/hooks/useStorageWrite';
-import {useToast} from '@/hooks/useToast';
 
-import {ConfirmSheet} from './ConfirmSheet';
+import {ConfirmDeleteSheet} from './ConfirmDeleteSheet';
 
 interface DeleteReportSheetProps {
   reportId: string;
@@ -15,25 +12,14 @@ interface DeleteReportSheetProps {
 export function DeleteReportSheet({reportId, onClose}: DeleteReportSheetProps) {
   const {t} = useTranslation();
   const {reports} = useServices();
-  const runWrite = useStorageWrite();
-  const showToast = useToast();
-
-  function handleConfirm() {
-    onClose();
-    if (runWrite(() => reports.deleteReport(reportId))) {
-      showToast(t('reports.deletion.done'));
-    }
-  }
 
   return (
-    <ConfirmSheet
-      icon={Trash}
-      tone="danger"
+    <ConfirmDeleteSheet
       title={t('reports.deletion.title')}
       description={t('reports.deletion.description')}
-      confirmLabel={t('common.delete')}
-      onConfirm={handleConfirm}
-      onCancel={onClose}
+      successText={t('reports.deletion.done')}
+      onDelete={() => reports.deleteReport(reportId)}
+      onClose={onClose}
     />
   );
 }

@@ -1,10 +1,9 @@
+import type {LatLon} from '@okolica/core/geo/geometry';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type {LineString, Polygon} from 'geojson';
-
-import type {LatLon} from '@okolica/core/geo/geometry';
 
 export type MyItemsTab = 'places' | 'routes' | 'reports';
 

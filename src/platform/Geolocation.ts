@@ -1,5 +1,6 @@
-import type {Unsubscribe} from '@/utils/observable';
 import type {LatLon} from '@okolica/core/geo/geometry';
+
+import type {Unsubscribe} from '@/utils/observable';
 
 /**
  * `denied` can be requested again; `blocked` can only be changed in the system settings.

@@ -5,11 +5,10 @@ import type {
   StyleSpecification,
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
-import type {GeoJSON, GeoJsonProperties} from 'geojson';
-import type {ReactElement} from 'react';
-
 import type {Bounds} from '@okolica/core/geo/bounds';
 import type {LatLon} from '@okolica/core/geo/geometry';
+import type {GeoJSON, GeoJsonProperties} from 'geojson';
+import type {ReactElement} from 'react';
 
 export const MAP_MIN_ZOOM = 8;
 export const MAP_MAX_ZOOM = 20;

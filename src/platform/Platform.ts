@@ -1,8 +1,8 @@
+import type {Municipality} from '@okolica/core/municipality';
 import type {AxiosAdapter} from 'axios';
 import type {ComponentType, PropsWithChildren} from 'react';
 
 import type {Observable, Unsubscribe} from '@/utils/observable';
-import type {Municipality} from '@okolica/core/municipality';
 
 import type {BackgroundTask} from './BackgroundTask';
 import type {Geolocation} from './Geolocation';

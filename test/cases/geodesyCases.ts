@@ -1,6 +1,5 @@
-import fc from 'fast-check';
-
 import type {LatLon} from '@okolica/core/geo/geometry';
+import fc from 'fast-check';
 
 import cases from './geodesy.json';
 

@@ -1,7 +1,8 @@
+import type {Municipality} from '@okolica/core/municipality';
+
 import type {Platform} from '@/platform/Platform';
 import type {SharedFile} from '@/platform/ShareSheet';
 import {createObservable} from '@/utils/observable';
-import type {Municipality} from '@okolica/core/municipality';
 
 import {FakeBackgroundTask} from './FakeBackgroundTask';
 import {FakeGeolocation} from './FakeGeolocation';

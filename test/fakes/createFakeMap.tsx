@@ -1,9 +1,9 @@
+import {expandBounds, getBoundsCenter} from '@okolica/core/geo/bounds';
+import {getMetersPerPixel} from '@okolica/core/geo/mapScale';
 import {type RefObject, useEffect, useLayoutEffect, useRef} from 'react';
 import {View} from 'react-native';
 
 import type {CameraTarget, MapViewProps, MapViewport} from '@/platform/MapView';
-import {expandBounds, getBoundsCenter} from '@okolica/core/geo/bounds';
-import {getMetersPerPixel} from '@okolica/core/geo/mapScale';
 
 const VIEW_SIZE_PX = 390;
 

@@ -1,4 +1,4 @@
-import {buildWmsLayer} from '../builders/buildWmsLayer';
+import {buildWmsLayer} from '../builders/wmsLayers';
 
 export const ZONING = buildWmsLayer({
   id: 'zoning',

@@ -1,6 +1,7 @@
-import type {MapViewport} from '@/platform/MapView';
 import type {LatLon} from '@okolica/core/geo/geometry';
 import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
+
+import type {MapViewport} from '@/platform/MapView';
 
 import type {FakeDevice} from '../fakes/createFakeDevice';
 import {startTestServices} from '../startTestServices';

@@ -1,7 +1,6 @@
+import type {ReportSubmission} from '@okolica/server/reports/reportRepository';
 import type {FastifyInstance, InjectOptions} from 'fastify';
 import sharp, {type Sharp} from 'sharp';
-
-import type {ReportSubmission} from '@okolica/server/reports/reportRepository';
 
 /** A Buffer becomes a file part; `undefined` omits the field. */
 type FormFields = Record<string, string | Buffer | undefined>;

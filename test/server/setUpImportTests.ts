@@ -1,8 +1,3 @@
-import {sql} from 'kysely';
-import {mkdtempSync, rmSync, writeFileSync} from 'node:fs';
-import {tmpdir} from 'node:os';
-import path from 'node:path';
-
 import type {SearchItem} from '@okolica/core/search/searchItem';
 import {
   type ImportOptions,
@@ -10,6 +5,10 @@ import {
 } from '@okolica/server/import/importFile';
 import {readPublication} from '@okolica/server/search/searchItemRepository';
 import type {DatasetName} from '@okolica/server/search/tables';
+import {sql} from 'kysely';
+import {mkdtempSync, rmSync, writeFileSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
 
 import {BOROWIN_DIRECTORY} from '../../dev/defaults';
 import {setUpTestServer} from './setUpTestServer';

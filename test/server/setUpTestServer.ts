@@ -1,5 +1,3 @@
-import type {FastifyInstance} from 'fastify';
-
 import {readConfig} from '@okolica/server/config';
 import {
   type Database,
@@ -7,6 +5,7 @@ import {
 } from '@okolica/server/database/database';
 import {migrateDatabase} from '@okolica/server/database/migrate';
 import {createApp} from '@okolica/server/http/createApp';
+import type {FastifyInstance} from 'fastify';
 
 import {
   type TemporaryDatabase,

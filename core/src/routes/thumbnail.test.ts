@@ -1,4 +1,4 @@
-import {buildStraightTrack} from '@test/builders/storeRoutes';
+import {buildStraightTrack} from '@test/builders/routes';
 
 import {buildThumbnailPath} from './thumbnail';
 

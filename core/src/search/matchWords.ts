@@ -1,7 +1,7 @@
 import {COST} from './costs';
 import type {QueryTerm} from './parseQuery';
 import {getStem, getSynonyms, isFormOfStem} from './polishWords';
-import {toTag} from './tags';
+import {isTag, toTag} from './tags';
 import {isNumberToken} from './tokenize';
 import type {Vocabulary} from './vocabulary';
 
@@ -35,7 +35,7 @@ function findCorrections(text: string, words: string[]): string[] {
     word =>
       word.length >= text.length - 1 &&
       (word.startsWith(firstPair) || word.includes(laterPair)) &&
-      !word.startsWith(toTag('')) &&
+      !isTag(word) &&
       startsWithOneTypo(word, text),
   );
 }

@@ -106,7 +106,8 @@ export function rankItems(
         substring,
         MAX_RESULT_COUNT,
       )) {
-        if (itemIndexes.add(itemIndex).size === MAX_RESULT_COUNT) {
+        itemIndexes.add(itemIndex);
+        if (itemIndexes.size === MAX_RESULT_COUNT) {
           return Array.from(itemIndexes);
         }
       }

@@ -15,6 +15,13 @@ function getSortKey(item: SearchItem): string {
   ).replace(/\d+/g, digits => digits.padStart(6, '0'));
 }
 
+function compareStrings(first: string, second: string): number {
+  if (first === second) {
+    return 0;
+  }
+  return first < second ? -1 : 1;
+}
+
 /**
  * Puts the items of one street or map sheet next to each other, which keeps the groups few.
  * This order also breaks ties between results: public points, shorter names and lower numbers come first.
@@ -22,9 +29,6 @@ function getSortKey(item: SearchItem): string {
 export function sortSearchItems(items: SearchItem[]): SearchItem[] {
   return items
     .map(item => ({item, key: getSortKey(item)}))
-    .sort(
-      (first, second) =>
-        Number(first.key > second.key) - Number(first.key < second.key),
-    )
+    .sort((first, second) => compareStrings(first.key, second.key))
     .map(({item}) => item);
 }

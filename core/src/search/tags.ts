@@ -2,7 +2,18 @@ import type {PlotIdParts} from './plotId';
 import {isNumberToken, tokenizeText} from './tokenize';
 
 const ROMAN_NUMERAL_PATTERN = /\b[IVX]+\b/g;
-const ROMAN_UNITS = ',I,II,III,IV,V,VI,VII,VIII,IX'.split(',');
+const ROMAN_UNITS = [
+  '',
+  'I',
+  'II',
+  'III',
+  'IV',
+  'V',
+  'VI',
+  'VII',
+  'VIII',
+  'IX',
+];
 
 /** What follows one of these words is not part of an institution's acronym. */
 const NAME_TAIL_PATTERN = / (?:nr|im|imienia|w|we|z|dla|przy) .*/;
@@ -10,6 +21,10 @@ const NAME_TAIL_PATTERN = / (?:nr|im|imienia|w|we|z|dla|przy) .*/;
 /** A tag is a word that matches only when typed in full. No token starts with "#", so none is its prefix. */
 export function toTag(token: string): string {
   return `#${token}`;
+}
+
+export function isTag(word: string): boolean {
+  return word.startsWith('#');
 }
 
 /** The tokens by which a query names a cadastral unit, a precinct and a map sheet. */

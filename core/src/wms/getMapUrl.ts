@@ -1,4 +1,4 @@
-import type {WmsLayer} from './wmsLayer';
+import {DEFAULT_WMS_VERSION, type WmsLayer} from './wmsLayer';
 
 export const TILE_SIZE_PX = 512;
 
@@ -37,7 +37,7 @@ export function isOpaqueLayer(layer: WmsLayer): boolean {
 
 /** The parameters that GetMap and GetFeatureInfo share, BBOX aside. */
 export function getMapParameters(layer: WmsLayer): Record<string, string> {
-  const {wmsVersion = '1.3.0', styles = ''} = layer;
+  const {wmsVersion = DEFAULT_WMS_VERSION, styles = ''} = layer;
   return {
     VERSION: wmsVersion,
     LAYERS: layer.layers,

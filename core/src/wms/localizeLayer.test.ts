@@ -1,4 +1,4 @@
-import {buildWmsLayer} from '@test/builders/buildWmsLayer';
+import {buildWmsLayer} from '@test/builders/wmsLayers';
 
 import {localizeLayer} from './localizeLayer';
 

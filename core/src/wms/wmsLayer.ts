@@ -1,5 +1,7 @@
 import {z} from 'zod';
 
+export const DEFAULT_WMS_VERSION = '1.3.0';
+
 const LOOPBACK_URL_PATTERN =
   /^http:\/\/(localhost|127(\.\d+){3}|\[::1\])(:\d+)?([/?]|$)/i;
 

@@ -3,10 +3,10 @@ import {getNearestTileZoom, getScalePosition} from './zoomRange';
 const RANGE = {minZoom: 14, maxZoom: 16};
 
 it.each([
-  [13.49, 'tooFar'],
+  [13.49, 'belowMinZoom'],
   [13.5, 'inRange'],
   [16.49, 'inRange'],
-  [16.5, 'tooClose'],
+  [16.5, 'aboveMaxZoom'],
 ])(
   'classifies map zoom %d as %s for tile zooms 14 to 16',
   (mapZoom, expected) => {

@@ -2,7 +2,7 @@ import type {WmsLayer} from './wmsLayer';
 
 type ZoomRange = Pick<WmsLayer, 'minZoom' | 'maxZoom'>;
 
-export type ScalePosition = 'tooFar' | 'inRange' | 'tooClose';
+export type ScalePosition = 'belowMinZoom' | 'inRange' | 'aboveMaxZoom';
 
 /** The tile zoom in `range` that is nearest to `mapZoom`. MapLibre rounds the map zoom to choose 512 px tiles. */
 export function getNearestTileZoom(range: ZoomRange, mapZoom: number): number {
@@ -19,5 +19,5 @@ export function getScalePosition(
   if (zoomDifference === 0) {
     return 'inRange';
   }
-  return zoomDifference > 0 ? 'tooFar' : 'tooClose';
+  return zoomDifference > 0 ? 'belowMinZoom' : 'aboveMaxZoom';
 }

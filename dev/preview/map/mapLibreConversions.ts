@@ -1,8 +1,8 @@
+import {type LatLon, toPosition} from '@okolica/core/geo/geometry';
 import type {MapProps} from '@vis.gl/react-maplibre';
 import type {LngLat, Map, RequestParameters} from 'maplibre-gl';
 
 import type {MapCamera, MapViewport, TileError} from '@/platform/MapView';
-import {type LatLon, toPosition} from '@okolica/core/geo/geometry';
 
 import {deviceState} from '../platform/deviceState';
 

@@ -1,7 +1,6 @@
+import type {LatLon} from '@okolica/core/geo/geometry';
 import type {MapMouseEvent, MapTouchEvent} from 'maplibre-gl';
 import {useRef} from 'react';
-
-import type {LatLon} from '@okolica/core/geo/geometry';
 
 import {fromLngLat} from './mapLibreConversions';
 

@@ -1,7 +1,8 @@
+import {latLonSchema} from '@okolica/core/geo/geometry';
+
 import {useObservable} from '@/hooks/useObservable';
 import type {LocationPermission} from '@/platform/Geolocation';
 import type {WritableObservable} from '@/utils/observable';
-import {latLonSchema} from '@okolica/core/geo/geometry';
 
 import {locationState} from '../platform/locationState';
 import {StateCheckbox} from './StateCheckbox';

@@ -1,6 +1,7 @@
+import type {LatLon} from '@okolica/core/geo/geometry';
+
 import type {Geolocation, PositionListener} from '@/platform/Geolocation';
 import {combineUnsubscribes, createObservable} from '@/utils/observable';
-import type {LatLon} from '@okolica/core/geo/geometry';
 
 import {deviceState} from './deviceState';
 import {fetchDefaultPosition} from './fetchDefaultPosition';

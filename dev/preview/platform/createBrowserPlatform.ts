@@ -1,9 +1,9 @@
+import type {Municipality} from '@okolica/core/municipality';
 import axios, {type AxiosAdapter, AxiosError} from 'axios';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
 import type {Platform} from '@/platform/Platform';
 import type {SharedFile} from '@/platform/ShareSheet';
-import type {Municipality} from '@okolica/core/municipality';
 
 import {version} from '../../../package.json';
 import type {PreviewConfig} from '../PreviewConfig';

@@ -1,5 +1,3 @@
-import axios from 'axios';
-
 import {getBounds, getBoundsCenter} from '@okolica/core/geo/bounds';
 import {getDistanceM} from '@okolica/core/geo/distance';
 import {
@@ -8,6 +6,7 @@ import {
   isInsideArea,
 } from '@okolica/core/geo/geometry';
 import type {Municipality} from '@okolica/core/municipality';
+import axios from 'axios';
 
 import {BOROWIN_WALK} from '../../borowinWalk';
 

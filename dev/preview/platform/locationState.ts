@@ -1,5 +1,6 @@
-import type {LocationPermission} from '@/platform/Geolocation';
 import type {LatLon} from '@okolica/core/geo/geometry';
+
+import type {LocationPermission} from '@/platform/Geolocation';
 
 import {createDeviceState} from './deviceState';
 

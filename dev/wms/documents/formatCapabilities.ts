@@ -1,6 +1,5 @@
-import {escapeUTF8} from 'entities';
-
 import {getBounds} from '@okolica/core/geo/bounds';
+import {escapeUTF8} from 'entities';
 
 import type {MapFeature} from '../FeatureStore';
 import {buildLegendUrl} from '../buildCatalogueEntry';

@@ -1,9 +1,8 @@
-import type {Position} from 'geojson';
-import proj4 from 'proj4';
-
 import type {Bounds} from '@okolica/core/geo/bounds';
 import {getMetersPerPixel} from '@okolica/core/geo/mapScale';
 import {WMS_PIXEL_SIZE_M} from '@okolica/core/wms/scaleDenominator';
+import type {Position} from 'geojson';
+import proj4 from 'proj4';
 
 const webMercator = proj4('EPSG:3857');
 

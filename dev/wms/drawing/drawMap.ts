@@ -1,5 +1,4 @@
 import {type SKRSContext2D, createCanvas} from '@napi-rs/canvas';
-
 import {getZoomAtScale} from '@okolica/core/wms/scaleDenominator';
 import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 

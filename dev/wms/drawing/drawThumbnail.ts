@@ -1,7 +1,6 @@
 import {createCanvas} from '@napi-rs/canvas';
-import type {Position} from 'geojson';
-
 import {getBoundsCenter} from '@okolica/core/geo/bounds';
+import type {Position} from 'geojson';
 
 import type {FeatureStore, MapFeature} from '../FeatureStore';
 import type {Theme} from '../themes/Theme';

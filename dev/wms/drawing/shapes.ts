@@ -1,7 +1,6 @@
 import {Path2D, createCanvas} from '@napi-rs/canvas';
-import type {Position} from 'geojson';
-
 import {doBoundsIntersect} from '@okolica/core/geo/bounds';
+import type {Position} from 'geojson';
 
 import type {MapFeature} from '../FeatureStore';
 import {

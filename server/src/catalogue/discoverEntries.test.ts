@@ -1,4 +1,4 @@
-import {buildCapabilities} from '@test/builders/buildCapabilities';
+import {buildCapabilities} from '@test/builders/capabilities';
 import {setUpStubService} from '@test/server/setUpStubService';
 
 import {discoverEntries} from './discoverEntries';

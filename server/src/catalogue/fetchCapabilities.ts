@@ -1,4 +1,5 @@
 import {buildWmsUrl} from '@okolica/core/wms/getMapUrl';
+import {DEFAULT_WMS_VERSION} from '@okolica/core/wms/wmsLayer';
 
 import {OperatorError} from '../OperatorError';
 import {type Capabilities, parseCapabilities} from './parseCapabilities';
@@ -7,7 +8,7 @@ import {requestText} from './requestService';
 /** A service that lacks `version` answers in the nearest one that it has. */
 export async function fetchCapabilities(
   serviceUrl: string,
-  version = '1.3.0',
+  version = DEFAULT_WMS_VERSION,
 ): Promise<Capabilities> {
   const url = buildWmsUrl(serviceUrl, {
     SERVICE: 'WMS',

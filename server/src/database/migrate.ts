@@ -43,10 +43,10 @@ export async function migrateDatabase(database: Database): Promise<string[]> {
 
 export async function assertMigrated(database: Database): Promise<void> {
   const migrations = await createMigrator(database).getMigrations();
-  const pending = migrations.find(migration => !migration.executedAt);
-  if (pending) {
+  const pendingMigration = migrations.find(migration => !migration.executedAt);
+  if (pendingMigration) {
     throw new OperatorError(
-      `Migration ${pending.name} is pending. Run "npm run operator -- migrate".`,
+      `Migration ${pendingMigration.name} is pending. Run "npm run operator -- migrate".`,
     );
   }
 }

@@ -20,7 +20,7 @@ function toHttpError(error: FastifyError | HttpError): HttpError {
   }
   return new HttpError(500, {
     pl: 'Serwer urzędu ma chwilowy problem. Spróbuj ponownie później.',
-    en: 'The municipal server has a temporary problem. Try again later.',
+    en: 'The municipality’s server has a temporary problem. Try again later.',
   });
 }
 

@@ -57,16 +57,20 @@ async function importLayer(
     datasetName === 'boundary'
       ? POLAND
       : await findPublishedRegion(transaction);
-  const placement = await locateRows(
+  const georeferenceMatch = await locateRows(
     {transaction, layer, rowCount, region},
     srids,
   );
 
   return {
     rowCount,
-    replacedCount: await publishRows(transaction, datasetName, placement),
-    outsideCount: placement.outsideCount,
-    georeference: describeGeoreference(placement, layer),
+    replacedCount: await publishRows(
+      transaction,
+      datasetName,
+      georeferenceMatch,
+    ),
+    outsideCount: georeferenceMatch.outsideCount,
+    georeference: describeGeoreference(georeferenceMatch, layer),
     columns: Object.fromEntries(
       [...layer.mapping].map(([field, index]) => [field, layer.columns[index]]),
     ),

@@ -16,7 +16,7 @@ import {
 } from './regions';
 import type {MappedLayer} from './selectLayer';
 
-type Placement = Georeference & Coverage;
+type GeoreferenceMatch = Georeference & Coverage;
 
 interface StagedLayer {
   transaction: Database;
@@ -27,30 +27,30 @@ interface StagedLayer {
 }
 
 /** For each axis order, finds the coordinate system in which at least half of the rows lie in the region. */
-async function findPlacements(
+async function findMatchingGeoreferences(
   {transaction, region, rowCount}: StagedLayer,
   srids: number[],
   {isAxisOrderCertain}: {isAxisOrderCertain: boolean},
-): Promise<Placement[]> {
-  const placements: Placement[] = [];
+): Promise<GeoreferenceMatch[]> {
+  const matches: GeoreferenceMatch[] = [];
   for (const isNorthingFirst of isAxisOrderCertain ? [false] : [false, true]) {
     for (const srid of srids) {
       const georeference = {srid, isNorthingFirst};
       const coverage = await measureCoverage(transaction, region, georeference);
       if (coverage.outsideCount <= rowCount / 2) {
-        placements.push({...georeference, ...coverage});
+        matches.push({...georeference, ...coverage});
         break;
       }
     }
   }
-  return placements;
+  return matches;
 }
 
-async function explainMisplacement(
+async function createOutsideRegionError(
   staged: StagedLayer,
 ): Promise<OperatorError> {
   const {layer, region} = staged;
-  const [alternative] = await findPlacements(staged, KNOWN_SRIDS, {
+  const [alternative] = await findMatchingGeoreferences(staged, KNOWN_SRIDS, {
     isAxisOrderCertain: false,
   });
   const advice = alternative
@@ -63,18 +63,18 @@ async function explainMisplacement(
 
 async function assertInsidePoland(
   {transaction, layer}: StagedLayer,
-  placement: Placement,
+  georeferenceMatch: GeoreferenceMatch,
 ): Promise<void> {
   const {firstOutsideRowNumber} = await measureCoverage(
     transaction,
     POLAND,
-    placement,
+    georeferenceMatch,
   );
   if (firstOutsideRowNumber !== null) {
     throw new RowError(
       layer.rowNoun,
       firstOutsideRowNumber,
-      `its coordinates lie outside Poland in ${describeGeoreference(placement, layer)}.`,
+      `its coordinates lie outside Poland in ${describeGeoreference(georeferenceMatch, layer)}.`,
     );
   }
 }
@@ -83,26 +83,26 @@ async function assertInsidePoland(
 export async function locateRows(
   staged: StagedLayer,
   requestedSrids?: number[],
-): Promise<Placement> {
+): Promise<GeoreferenceMatch> {
   const {layer, region} = staged;
   const {srid, pair, isAxisOrderCertain} = layer.geometrySource;
-  const [placement, otherPlacement] = await findPlacements(
+  const [georeferenceMatch, otherMatch] = await findMatchingGeoreferences(
     staged,
     requestedSrids ?? (srid ? [srid] : KNOWN_SRIDS),
     {isAxisOrderCertain},
   );
-  if (!placement) {
-    throw await explainMisplacement(staged);
+  if (!georeferenceMatch) {
+    throw await createOutsideRegionError(staged);
   }
   // GML has a conventional order, which comes first. Columns named X and Y have none.
-  if (otherPlacement && pair) {
+  if (otherMatch && pair) {
     throw new OperatorError(
       `the data lies in ${region.name} whether X points north or east. Pass ${formatFieldOptions({northing: 'x', easting: 'y'}, layer)} for surveyors' coordinates, or ${formatFieldOptions({easting: 'x', northing: 'y'}, layer)} for a GIS export.`,
     );
   }
 
-  if (placement.outsideCount > 0) {
-    await assertInsidePoland(staged, placement);
+  if (georeferenceMatch.outsideCount > 0) {
+    await assertInsidePoland(staged, georeferenceMatch);
   }
-  return placement;
+  return georeferenceMatch;
 }

@@ -67,11 +67,11 @@ export function selectLayer(
   overrides: FieldOverrides,
   layerName?: string,
 ): MappedLayer {
-  const rateLayer = ({columns}: SourceLayer) =>
+  const scoreLayer = ({columns}: SourceLayer) =>
     countKnownColumns(columns, dataset, overrides);
   const layers = (layerName ? findNamedLayers(allLayers, layerName) : allLayers)
     .filter(layer => !layer.isEmpty)
-    .sort((first, second) => rateLayer(second) - rateLayer(first));
+    .sort((first, second) => scoreLayer(second) - scoreLayer(first));
 
   const mappedLayers: MappedLayer[] = [];
   const failures: string[] = [];

@@ -2,8 +2,8 @@ import {mkdtemp, rm, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 
-import {buildCapabilities} from '@test/builders/buildCapabilities';
-import {buildWmsLayer} from '@test/builders/buildWmsLayer';
+import {buildCapabilities} from '@test/builders/capabilities';
+import {buildWmsLayer} from '@test/builders/wmsLayers';
 import {setUpStubService} from '@test/server/setUpStubService';
 import {setUpTestServer} from '@test/server/setUpTestServer';
 

@@ -20,7 +20,7 @@ async function runDiscover(url: string): Promise<void> {
   console.log(JSON.stringify(entries, null, 2));
 }
 
-async function runCheck(filePath: string): Promise<void> {
+async function runCheckCommand(filePath: string): Promise<void> {
   const entries = await readCatalogueFile(filePath);
   const municipalityPoint = process.env.DATABASE_URL
     ? await runWithMigratedDatabase(readMunicipalityPoint)
@@ -61,7 +61,7 @@ export function createCatalogueCommand(): Command {
     .command('check')
     .description('test each entry against its live service')
     .argument('<file>', 'JSON array of entries')
-    .action(runCheck);
+    .action(runCheckCommand);
   command
     .command('publish')
     .description('replace the catalogue that the app shows')

@@ -54,7 +54,7 @@ export async function registerSearchRoutes(
 ): Promise<void> {
   const app = instance.withTypeProvider<ZodTypeProvider>();
   const {getPublication} = createPublicationCache(database, app.log);
-  // Spares the first resident the wait. After a failure the first request loads it again.
+  // Preloads the index. After a failure the first request loads it again.
   app.addHook('onListen', async () => void getPublication().catch(() => {}));
 
   app.get(

@@ -11,8 +11,8 @@ export const layers = {
   status: {
     loading: 'Loading',
     visible: 'Visible',
-    tooFar: 'Too far',
-    tooClose: 'Too close',
+    belowMinZoom: 'Too far',
+    aboveMaxZoom: 'Too close',
     transparent: 'Transparent',
     covered: 'Covered',
     tilesMissing: 'Tiles missing',

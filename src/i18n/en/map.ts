@@ -5,7 +5,7 @@ export const map = {
   settings: 'Settings',
   coordinates: 'Coordinates',
   shareLocation: 'Share location',
-  resetNorth: 'Turn the map north',
+  resetNorth: 'Reset to north',
   showMunicipality: 'Back to the municipality',
   toolbar: {
     layers: 'Layers',

@@ -12,5 +12,5 @@ export const measure = {
   addVertices_one: 'Add {{count}} more point.',
   addVertices_other: 'Add {{count}} more points.',
   selfIntersecting:
-    'The outline crosses itself, so the area cannot be calculated. Undo the last point.',
+    'The outline crosses itself, so the area cannot be calculated. Undo points until it no longer crosses.',
 };

@@ -21,12 +21,12 @@ export const reports = {
     waiting: 'Waiting for its turn.',
     offline: 'It will be sent when you are online and the app is open.',
     nextAttempt: 'Attempt {{number}} of {{total}} at {{time}}.',
-    resumesAt: 'It will be sent at {{time}}.',
+    resumesAt: 'It will be sent after {{time}}, when the app is open.',
     sent: 'The municipality received it as report {{serverId}}.',
   },
   errors: {
-    noResponse: 'The municipal server is not responding.',
-    serverError: 'The municipal server has a temporary problem.',
+    noResponse: 'The municipality’s server is not responding.',
+    serverError: 'The municipality’s server has a temporary problem.',
     unexpectedResponse:
       'The municipality did not confirm receipt. Your Wi-Fi may need you to sign in.',
     rateLimited: 'Many reports have just come from this network.',
@@ -74,7 +74,7 @@ export const reports = {
     privacyPolicy: 'Privacy policy',
     submit: 'Send report',
     submitted: 'Thank you for your report',
-    draftSaved: 'Draft saved under Mine',
+    draftSaved: 'Draft saved in Mine › Reports',
     unsavedTitle: 'The draft could not be saved',
     unsavedDescription:
       'Your phone is out of space. If you leave now, your latest changes will be lost.',

@@ -38,7 +38,7 @@ export const search = {
   unavailable: {
     title: 'Search is not responding',
     description:
-      'The municipal server has a temporary problem, and the offline search data has not been downloaded yet.',
+      'The municipality’s server has a temporary problem, and the offline search data has not been downloaded yet.',
   },
   details: {
     plotId: 'Identifier',

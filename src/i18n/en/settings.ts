@@ -8,7 +8,7 @@ export const settings = {
     size: 'Uses {{size}}',
     confirmTitle: 'Clear the cache?',
     confirmDescription:
-      'This removes the saved layer catalogue, search index and layer tiles. Your places, routes, reports, photos and layer choices stay.',
+      'This removes the saved layer catalogue, offline search data and layer tiles. Your places, routes, reports, photos and layer choices stay.',
     clear: 'Clear',
     cleared: 'Cache cleared',
     clearFailed: 'Could not clear the whole cache. Try again.',

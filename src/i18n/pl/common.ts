@@ -7,7 +7,7 @@ export const common = {
   copy: 'Kopiuj: {{label}}',
   delete: 'Usuń',
   edit: 'Edytuj',
-  linkFailed: 'Na tym telefonie nie ma aplikacji, która otworzy ten odnośnik.',
+  linkFailed: 'Na tym telefonie nie ma aplikacji, która otworzy ten link.',
   loading: 'Wczytywanie',
   openSystemSettings: 'Otwórz ustawienia',
   optional: '(opcjonalnie)',

@@ -4,7 +4,7 @@ export const coordinates = {
   paste: 'Wklej ze schowka',
   noPairInClipboard: 'W schowku nie ma pary współrzędnych.',
   notConverted:
-    'Przeliczamy tylko poprawne współrzędne z terenu Polski. Wpisane wartości zostały w poprzednim formacie.',
+    'Przeliczamy tylko poprawne współrzędne z terenu Polski. Wróć do poprzedniego formatu, aby zobaczyć wpisane wartości.',
   formats: {
     wgs84: {
       name: 'WGS84',

@@ -11,8 +11,8 @@ export const layers = {
   status: {
     loading: 'Wczytywanie',
     visible: 'Widoczna',
-    tooFar: 'Za daleko',
-    tooClose: 'Za blisko',
+    belowMinZoom: 'Za daleko',
+    aboveMaxZoom: 'Za blisko',
     transparent: 'Przezroczysta',
     covered: 'Zasłonięta',
     tilesMissing: 'Niepełna',

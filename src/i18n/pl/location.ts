@@ -7,7 +7,7 @@ export const location = {
   chip: {
     waiting: 'Szukamy…',
     approximate: 'Przybliżona',
-    unavailable: 'Brak GPS',
+    unavailable: 'Niedostępna',
   },
   notAsked: {
     title: 'Zezwól na dostęp do lokalizacji',
@@ -20,7 +20,7 @@ export const location = {
   blocked: {
     title: 'Lokalizacja jest zablokowana',
     description:
-      'Okolica nie ma dostępu do lokalizacji. Zezwól na niego w ustawieniach telefonu.',
+      'Okolica nie ma dostępu do lokalizacji. Przyznaj go w ustawieniach telefonu.',
   },
   servicesOff: {
     title: 'Lokalizacja jest wyłączona',

@@ -14,5 +14,5 @@ export const measure = {
   addVertices_few: 'Dodaj jeszcze {{count}} punkty.',
   addVertices_many: 'Dodaj jeszcze {{count}} punktów.',
   selfIntersecting:
-    'Boki się przecinają, więc nie da się obliczyć powierzchni. Cofnij ostatni punkt.',
+    'Boki się przecinają, więc nie da się obliczyć powierzchni. Cofaj punkty, aż przecięcie zniknie.',
 };

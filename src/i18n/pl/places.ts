@@ -9,9 +9,9 @@ export const places = {
   share: 'Udostępnij: {{name}}',
   edit: 'Edytuj: {{name}}',
   delete: 'Usuń: {{name}}',
-  deleteTitle: 'Usunąć to miejsce?',
+  deleteTitle: 'Usunąć miejsce?',
   deleteDescription:
-    'Miejsce „{{name}}” zniknie z listy i z mapy. Nie można tego cofnąć.',
+    'Miejsce „{{name}}” zniknie z listy i z mapy. Tego nie można cofnąć.',
   deleted: 'Usunięto miejsce',
   saved: 'Zapisano miejsce',
   categories: {
@@ -20,7 +20,7 @@ export const places = {
     culture: 'Kultura',
     sport: 'Sport',
     children: 'Dla dzieci',
-    viewpoint: 'Widok',
+    viewpoint: 'Widoki',
     other: 'Inne',
   },
   form: {

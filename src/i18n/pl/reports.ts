@@ -22,7 +22,7 @@ export const reports = {
     offline:
       'Wyślemy po połączeniu z internetem, gdy aplikacja będzie otwarta.',
     nextAttempt: 'Próba {{number}} z {{total}} o {{time}}.',
-    resumesAt: 'Wyślemy o {{time}}.',
+    resumesAt: 'Wyślemy po {{time}}, gdy aplikacja będzie otwarta.',
     sent: 'Zgłoszenie dotarło do urzędu i ma numer {{serverId}}.',
   },
   errors: {
@@ -62,7 +62,7 @@ export const reports = {
   },
   form: {
     editTitle: 'Edytuj zgłoszenie',
-    location: 'Miejsce',
+    location: 'Położenie',
     locationRequired: 'Zaznacz miejsce pinezką na mapie.',
     category: 'Czego dotyczy?',
     categoryRequired: 'Wybierz kategorię.',
@@ -70,11 +70,11 @@ export const reports = {
     descriptionPlaceholder: 'Co się stało i gdzie dokładnie?',
     descriptionTooShort: 'Opis musi mieć co najmniej {{min}} znaków.',
     descriptionTooLong: 'Opis może mieć najwyżej {{max}} znaków.',
-    emergency: 'W nagłym zagrożeniu dzwoń pod 112.',
+    emergency: 'W nagłych wypadkach dzwoń pod 112.',
     privacyPolicy: 'Polityka prywatności',
     submit: 'Wyślij zgłoszenie',
     submitted: 'Dziękujemy za zgłoszenie',
-    draftSaved: 'Szkic zapisany w zakładce Moje',
+    draftSaved: 'Zapisano szkic (Moje › Zgłoszenia)',
     unsavedTitle: 'Nie udało się zapisać szkicu',
     unsavedDescription:
       'W telefonie brakuje miejsca. Jeśli teraz wyjdziesz, ostatnie zmiany przepadną.',
@@ -90,7 +90,7 @@ export const reports = {
     preparing: 'Przygotowujemy zdjęcie…',
     missing: 'Zdjęcia nie ma już w telefonie.',
     cameraDenied:
-      'Okolica nie ma dostępu do aparatu. Zezwól na niego w ustawieniach lub wybierz zdjęcie z galerii.',
+      'Okolica nie ma dostępu do aparatu. Przyznaj go w ustawieniach lub wybierz zdjęcie z galerii.',
     cameraUnavailable: 'Aparat jest niedostępny. Wybierz zdjęcie z galerii.',
     failed:
       'Nie udało się dodać zdjęcia. Wybierz inne lub zwolnij miejsce w telefonie.',
@@ -100,7 +100,7 @@ export const reports = {
     tapHint: 'Dotknij mapy, aby wstawić pinezkę.',
     dragHint: 'Dotknij mapy lub przeciągnij pinezkę.',
     useMyLocation: 'Użyj mojej lokalizacji',
-    expand: 'Powiększ mapę',
+    expand: 'Otwórz mapę na pełnym ekranie',
     pickerTitle: 'Wskaż miejsce',
     done: 'Gotowe',
     outside: 'To miejsce leży poza granicami gminy.',

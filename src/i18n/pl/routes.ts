@@ -20,7 +20,7 @@ export const routes = {
   },
   record: {
     title: 'Nowa trasa',
-    subtitle: 'Nagraj spacer, bieg lub przejazd.',
+    subtitle: 'Nagraj spacer, bieg lub przejażdżkę.',
     start: 'Rozpocznij',
     startAnother: 'Zacznij nową trasę',
     pause: 'Wstrzymaj',
@@ -71,7 +71,7 @@ export const routes = {
   list: {
     emptyTitle: 'Nie masz jeszcze tras',
     emptyDescription:
-      'Nagraj spacer lub przejazd, aby zobaczyć go na mapie i zapisać jako plik KML.',
+      'Nagraj spacer lub przejażdżkę, aby zobaczyć trasę na mapie i zapisać ją jako plik KML.',
     record: 'Nagraj trasę',
   },
   detail: {
@@ -81,7 +81,7 @@ export const routes = {
     pointCount_few: '{{formattedCount}}\u00a0punkty',
     pointCount_many: '{{formattedCount}}\u00a0punktów',
     export: 'Eksportuj KML',
-    tooFewPoints: 'Do eksportu trzeba co najmniej 2 punktów.',
+    tooFewPoints: 'Do eksportu potrzebne są co najmniej 2 punkty.',
     noPointsTitle: 'Brak śladu trasy',
     noPointsDescription:
       'Nagrywanie wymaga dobrego sygnału GPS. Najłatwiej o niego na zewnątrz.',

@@ -8,7 +8,7 @@ export const settings = {
     size: 'Zajmuje {{size}}',
     confirmTitle: 'Wyczyścić pamięć podręczną?',
     confirmDescription:
-      'Usuniemy zapisany katalog warstw, indeks wyszukiwania i pobrane fragmenty warstw. Twoje miejsca, trasy, zgłoszenia, zdjęcia i wybór warstw zostaną.',
+      'Usuniemy zapisany katalog warstw, dane do wyszukiwania offline i pobrane fragmenty warstw. Twoje miejsca, trasy, zgłoszenia, zdjęcia i wybór warstw zostaną.',
     clear: 'Wyczyść',
     cleared: 'Wyczyszczono pamięć podręczną',
     clearFailed:

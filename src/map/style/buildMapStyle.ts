@@ -2,10 +2,10 @@ import type {
   LayerSpecification,
   StyleSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
+import type {AreaGeometry} from '@okolica/core/geo/geometry';
 import type {MultiPolygon} from 'geojson';
 
 import {color} from '@/constants/color';
-import type {AreaGeometry} from '@okolica/core/geo/geometry';
 
 import {
   OVERLAY_SLOT_COUNT,

@@ -21,7 +21,8 @@ const androidForegroundService: BackgroundTask = {
     return status === 'granted';
   },
   async requestPermission() {
-    await requestNotifications();
+    // Rejected while the app has no activity; `checkPermission` then reports the refusal.
+    await requestNotifications().catch(() => {});
   },
   start: ({title, description}) =>
     BackgroundService.start(runUntilStopped, {

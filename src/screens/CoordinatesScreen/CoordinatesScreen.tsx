@@ -1,3 +1,9 @@
+import {
+  hasSwappedAxes,
+  swapAxes,
+} from '@okolica/core/coordinates/coordinateInput';
+import {COORDINATE_FORMATS} from '@okolica/core/coordinates/coordinatePair';
+import {type LatLon, isInsideArea} from '@okolica/core/geo/geometry';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import {useTranslation} from 'react-i18next';
 
@@ -10,12 +16,6 @@ import {SegmentedControl} from '@/components/SegmentedControl';
 import {useFormScrollView} from '@/hooks/useFormScrollView';
 import {useMapActions} from '@/hooks/useMapActions';
 import {usePlatform} from '@/platform/PlatformContext';
-import {
-  hasSwappedAxes,
-  swapAxes,
-} from '@okolica/core/coordinates/coordinateInput';
-import {COORDINATE_FORMATS} from '@okolica/core/coordinates/coordinatePair';
-import {type LatLon, isInsideArea} from '@okolica/core/geo/geometry';
 
 import {CoordinateField} from './components/CoordinateField';
 import {PasteChip} from './components/PasteChip';

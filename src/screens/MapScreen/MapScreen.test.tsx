@@ -32,7 +32,7 @@ it('turns a rotated map north with the compass', async () => {
   const {map, user} = await renderApp();
   act(() => map.panCamera({center: {lat: 52.1, lon: 21}, bearing: 40}));
 
-  await user.press(screen.getByRole('button', {name: 'Turn the map north'}));
+  await user.press(screen.getByRole('button', {name: 'Reset to north'}));
 
   expect(map.getProps().camera.target.bearing).toBe(0);
 });

@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {createPlaceStore} from '@/services/places/createPlaceStore';
 import {createFakeDevice} from '@test/fakes/createFakeDevice';
-import {longPressMap, tapMap} from '@test/mapQueries';
+import {longPressMap, tapMap} from '@test/map/mapQueries';
 import {renderApp} from '@test/renderApp';
 
 const POINT = {lat: 52.1, lon: 21};
@@ -117,6 +117,15 @@ describe('leaving', () => {
     await user.press(screen.getByRole('button', {name: 'Back'}));
 
     expect(screen.queryByLabelText('Name')).not.toBeOnTheScreen();
+  });
+
+  it('asks after the first pin has been placed by hand', async () => {
+    const {map, user} = await openFormWithoutPoint();
+    await tapMap(map, POINT);
+
+    await user.press(screen.getByRole('button', {name: 'Back'}));
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
 
   it('asks after the pin has been moved', async () => {

@@ -1,3 +1,4 @@
+import type {PlaceInput} from '@okolica/core/places/place';
 import PencilOff from 'lucide-react-native/icons/pencil-off';
 import type {FieldErrors} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -9,7 +10,6 @@ import {ScreenFooter} from '@/components/ScreenFooter';
 import {useFormScrollView} from '@/hooks/useFormScrollView';
 import {ConfirmSheet} from '@/modals/ConfirmSheet';
 import type {ScreenProps} from '@/navigation/routeParams';
-import type {PlaceInput} from '@okolica/core/places/place';
 
 import {PlaceDetailFields} from './components/PlaceDetailFields';
 import {PlaceLocationField} from './components/PlaceLocationField';
@@ -22,7 +22,7 @@ export function PlaceFormScreen({route}: ScreenProps<'PlaceForm'>) {
   );
   const scrollViewRef = useFormScrollView();
 
-  function scrollToError(errors: FieldErrors<PlaceInput>) {
+  function scrollToFirstError(errors: FieldErrors<PlaceInput>) {
     if (errors.name || errors.category) {
       scrollViewRef.current?.scrollTo({y: 0});
     } else if (errors.location) {
@@ -30,7 +30,7 @@ export function PlaceFormScreen({route}: ScreenProps<'PlaceForm'>) {
     }
   }
 
-  const submitForm = form.handleSubmit(saveAndExit, scrollToError);
+  const submitForm = form.handleSubmit(saveAndExit, scrollToFirstError);
 
   return (
     <Screen

@@ -2,7 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 
 import {buildReport, storeReports} from '@test/builders/reports';
 import {createFakeDevice} from '@test/fakes/createFakeDevice';
-import {renderMyReports} from '@test/renderReports';
+import {renderMyReports} from '@test/reports/renderReports';
 
 async function renderDetail(report) {
   const app = await renderMyReports(storeReports(createFakeDevice(), [report]));

@@ -5,7 +5,7 @@ import {
   enterDescription,
   renderMyReports,
   renderReportForm,
-} from '@test/renderReports';
+} from '@test/reports/renderReports';
 
 it('keeps typed input as a draft on leaving', async () => {
   const {pressControl} = await renderReportForm();
@@ -14,7 +14,7 @@ it('keeps typed input as a draft on leaving', async () => {
   await pressControl('Back');
 
   expect(screen.getByText('Lampa')).toBeOnTheScreen();
-  expect(screen.getByText('Draft saved under Mine')).toBeOnTheScreen();
+  expect(screen.getByText('Draft saved in Mine › Reports')).toBeOnTheScreen();
 });
 
 it('restores every field after the app is killed', async () => {

@@ -6,16 +6,26 @@ import {
   createLocatedDevice,
   enterDescription,
   renderReportForm,
-} from '@test/renderReports';
+} from '@test/reports/renderReports';
 
-it('acceptance 8: a report submitted offline is Queued, and Sent after reconnecting', async () => {
+async function submitOffline() {
   const {device, fillForm, pressControl} = await renderReportForm(
     createLocatedDevice(),
   );
   act(() => device.isOnline.set(false));
   await fillForm();
   await pressControl('Send report');
+  return device;
+}
+
+it('acceptance 8: a report submitted offline is Queued', async () => {
+  await submitOffline();
+
   expect(screen.getByText('Queued')).toBeOnTheScreen();
+});
+
+it('acceptance 8: a queued report is Sent after reconnecting', async () => {
+  const device = await submitOffline();
 
   act(() => device.isOnline.set(true));
   await advanceTime(0);

@@ -36,7 +36,7 @@ export function ReportFormScreen({
 }: ScreenProps<'ReportForm'>) {
   const {t} = useTranslation();
   const {reports} = useServices();
-  const runWrite = useStorageWrite();
+  const runStorageWrite = useStorageWrite();
   const showToast = useToast();
   const bodyRef = useFormScrollView();
   const [reportId] = useState(() => params.reportId ?? createUuid());
@@ -45,7 +45,11 @@ export function ReportFormScreen({
   const autosave = useDraftAutosave(reportId, form);
   const photoPicker = usePhotoPicker({
     // Android may kill the app behind the camera, so meanwhile even a lone pin is kept.
-    onActiveChange: isActive => autosave.syncDraft({keepsEmptyDraft: isActive}),
+    onActiveChange(isActive) {
+      if (reports.getReport(reportId)?.status !== 'Failed') {
+        autosave.syncDraft({keepsEmptyDraft: isActive});
+      }
+    },
     onPhotoStored: fileName => form.setValue('photoFileName', fileName),
   });
 
@@ -57,13 +61,13 @@ export function ReportFormScreen({
   }, [isQueued, navigation]);
 
   function submitReport(content: CompleteReportContent) {
-    if (runWrite(() => reports.submitReport(reportId, content))) {
+    if (runStorageWrite(() => reports.submitReport(reportId, content))) {
       showToast(t('reports.form.submitted'));
       setIsQueued(true);
     }
   }
 
-  function revealFirstError(errors: FieldErrors<ReportContent>) {
+  function scrollToFirstError(errors: FieldErrors<ReportContent>) {
     if (errors.location || errors.category) {
       Keyboard.dismiss();
       bodyRef.current?.scrollTo({y: 0});
@@ -86,7 +90,7 @@ export function ReportFormScreen({
             <LocationField
               label={t('reports.form.location')}
               value={field.value}
-              onChange={field.onChange}
+              onChange={point => field.onChange(point)}
               error={fieldState.error && t('reports.form.locationRequired')}
             />
           )}
@@ -104,7 +108,7 @@ export function ReportFormScreen({
           label={t('reports.form.submit')}
           isDisabled={photoPicker.isBusy}
           onPress={() =>
-            void form.handleSubmit(submitReport, revealFirstError)()
+            void form.handleSubmit(submitReport, scrollToFirstError)()
           }
         />
       </ScreenFooter>

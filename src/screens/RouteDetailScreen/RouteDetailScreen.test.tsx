@@ -1,7 +1,7 @@
 import {screen, userEvent} from '@testing-library/react-native';
 
-import {buildRoutePoints, buildStraightTrack} from '@test/builders/storeRoutes';
-import {pressButton, renderMyRoutes} from '@test/routeActions';
+import {buildRoutePoints, buildStraightTrack} from '@test/builders/routes';
+import {pressButton, renderMyRoutes} from '@test/routes/renderRoutes';
 
 async function renderRouteDetail(route = {}) {
   const app = await renderMyRoutes([{name: 'Park', ...route}]);

@@ -1,3 +1,4 @@
+import {MAX_ROUTE_POINT_COUNT} from '@okolica/core/routes/route';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -13,7 +14,6 @@ import {useFormatters} from '@/hooks/useFormatters';
 import {useObservableSelector} from '@/hooks/useObservable';
 import {useServices} from '@/hooks/useServices';
 import type {ScreenProps} from '@/navigation/routeParams';
-import {MAX_ROUTE_POINT_COUNT} from '@okolica/core/routes/route';
 
 import {DeleteRouteSheet} from './components/DeleteRouteSheet';
 import {ExportFooter} from './components/ExportFooter';

@@ -8,7 +8,7 @@ import {
 } from '@test/builders/searchItems';
 import {createFakeDevice} from '@test/fakes/createFakeDevice';
 import {advanceTime} from '@test/renderApp';
-import {enterQuery, renderSearch} from '@test/renderSearch';
+import {enterQuery, renderSearch} from '@test/search/renderSearch';
 
 const PLOT = buildPlot('149901_1.0007.AR_2.1234/5');
 const ITEMS = [

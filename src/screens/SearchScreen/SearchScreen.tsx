@@ -1,3 +1,5 @@
+import {MAX_QUERY_LENGTH} from '@okolica/core/search/parseQuery';
+import type {SearchItem, SearchKind} from '@okolica/core/search/searchItem';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
@@ -6,8 +8,6 @@ import {Screen} from '@/components/Screen';
 import {SearchField} from '@/components/SearchField';
 import {useMapActions} from '@/hooks/useMapActions';
 import {getSearchItemTarget} from '@/map/getSearchItemTarget';
-import {MAX_QUERY_LENGTH} from '@okolica/core/search/parseQuery';
-import type {SearchItem, SearchKind} from '@okolica/core/search/searchItem';
 
 import {KindFilter} from './components/KindFilter';
 import {RecentSearches} from './components/RecentSearches';

@@ -1,3 +1,4 @@
+import {type WmsLayer, wmsLayerSchema} from '@okolica/core/wms/wmsLayer';
 import {z} from 'zod';
 
 import {fetchCatalogue} from '@/api/fetchCatalogue';
@@ -7,7 +8,6 @@ import {
   combineUnsubscribes,
   createObservable,
 } from '@/utils/observable';
-import {type WmsLayer, wmsLayerSchema} from '@okolica/core/wms/wmsLayer';
 
 import type {ServiceDependencies} from '../ServiceDependencies';
 

@@ -1,10 +1,10 @@
+import {isOpaqueLayer} from '@okolica/core/wms/getMapUrl';
+import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 import {z} from 'zod';
 
 import type {KeyValueStore} from '@/platform/KeyValueStore';
 import {createStoredValue} from '@/storage/createStoredValue';
 import {createObservable} from '@/utils/observable';
-import {isOpaqueLayer} from '@okolica/core/wms/getMapUrl';
-import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 
 const DEFAULT_OPACITY = 0.8;
 

@@ -171,7 +171,7 @@ describe('sources', () => {
     const {getEnabledLayer} = await startWithEnabledLayers(PLOTS);
 
     expect(getEnabledLayer(PLOTS)).toMatchObject({
-      status: 'tooFar',
+      status: 'belowMinZoom',
       source: {minTileZoom: 16},
     });
   });
@@ -185,7 +185,7 @@ describe('sources', () => {
     setViewport(buildViewport(16));
 
     expect(getEnabledLayer(layer)).toMatchObject({
-      status: 'tooClose',
+      status: 'aboveMaxZoom',
       source: null,
     });
   });

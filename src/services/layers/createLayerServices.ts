@@ -1,3 +1,7 @@
+import {isOpaqueLayer} from '@okolica/core/wms/getMapUrl';
+import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
+import {getScalePosition} from '@okolica/core/wms/zoomRange';
+
 import {OVERLAY_SLOT_COUNT} from '@/map/anchors';
 import type {MapViewport} from '@/platform/MapView';
 import {
@@ -5,9 +9,6 @@ import {
   combineUnsubscribes,
   createObservable,
 } from '@/utils/observable';
-import {isOpaqueLayer} from '@okolica/core/wms/getMapUrl';
-import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
-import {getScalePosition} from '@okolica/core/wms/zoomRange';
 
 import type {ServiceDependencies} from '../ServiceDependencies';
 import {createCatalogueStore} from './createCatalogueStore';
@@ -66,7 +67,7 @@ export function createLayerServices(dependencies: ServiceDependencies) {
       }),
       // Above its zoom range a mounted source would show enlarged tiles; below it, it shows nothing.
       source:
-        health.isMounted && scalePosition !== 'tooClose'
+        health.isMounted && scalePosition !== 'aboveMaxZoom'
           ? monitor.getSource()
           : null,
     };

@@ -1,5 +1,6 @@
-import type {TileError} from '@/platform/MapView';
 import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
+
+import type {TileError} from '@/platform/MapView';
 
 import {type RasterSource, buildRasterSource} from './rasterSource';
 import {

@@ -3,11 +3,11 @@ export function createTaskScheduler(
   task: (signal: AbortSignal) => Promise<number | null>,
 ) {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let dueAt = Infinity;
+  let dueAtMs = Infinity;
   let runningTask: AbortController | null = null;
 
   async function runTask(): Promise<void> {
-    dueAt = Infinity;
+    dueAtMs = Infinity;
     runningTask = new AbortController();
     const {signal} = runningTask;
     const nextDelayMs = await task(signal);
@@ -22,17 +22,17 @@ export function createTaskScheduler(
 
   /** Does nothing if the task is running or is due sooner. */
   function runWithin(delayMs: number): void {
-    if (runningTask || dueAt <= Date.now() + delayMs) {
+    if (runningTask || dueAtMs <= Date.now() + delayMs) {
       return;
     }
     clearTimeout(timer);
-    dueAt = Date.now() + delayMs;
+    dueAtMs = Date.now() + delayMs;
     timer = setTimeout(() => void runTask(), delayMs);
   }
 
   function cancel(): void {
     clearTimeout(timer);
-    dueAt = Infinity;
+    dueAtMs = Infinity;
     runningTask?.abort();
     runningTask = null;
   }

@@ -1,4 +1,5 @@
 import {getTileBbox} from '@okolica/core/wms/getMapUrl';
+
 import {
   TILE_RESPONSE,
   XML_EXCEPTION_RESPONSE,

@@ -3,8 +3,8 @@ import type {ScalePosition} from '@okolica/core/wms/zoomRange';
 import type {LayerHealth} from './layerHealth';
 
 export type LayerStatus =
-  | 'tooFar'
-  | 'tooClose'
+  | 'belowMinZoom'
+  | 'aboveMaxZoom'
   | 'transparent'
   | 'offline'
   | 'notResponding'
@@ -54,6 +54,8 @@ export function getLayerStatus({
 /** Whether a layer is in scale and not transparent, whatever its health. */
 export function isInView(status: LayerStatus): boolean {
   return (
-    status !== 'tooFar' && status !== 'tooClose' && status !== 'transparent'
+    status !== 'belowMinZoom' &&
+    status !== 'aboveMaxZoom' &&
+    status !== 'transparent'
   );
 }

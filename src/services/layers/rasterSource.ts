@@ -1,7 +1,8 @@
-import {MAP_MIN_ZOOM, type RasterOverlay} from '@/platform/MapView';
 import {TILE_SIZE_PX, buildTileUrlTemplate} from '@okolica/core/wms/getMapUrl';
 import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 import {getNearestTileZoom} from '@okolica/core/wms/zoomRange';
+
+import {MAP_MIN_ZOOM, type RasterOverlay} from '@/platform/MapView';
 
 /** Some services return empty bodies above this zoom. The map enlarges its tiles instead. */
 const MAX_TILE_ZOOM = 19;

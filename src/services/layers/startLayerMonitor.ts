@@ -1,10 +1,3 @@
-import {probeTile} from '@/api/probeTile';
-import type {MapViewport} from '@/platform/MapView';
-import {
-  type Observable,
-  combineUnsubscribes,
-  createObservable,
-} from '@/utils/observable';
 import {type TileCoordinates, buildTileUrl} from '@okolica/core/wms/getMapUrl';
 import {getNearbyTile} from '@okolica/core/wms/nearbyTile';
 import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
@@ -12,6 +5,14 @@ import {
   getNearestTileZoom,
   getScalePosition,
 } from '@okolica/core/wms/zoomRange';
+
+import {probeTile} from '@/api/probeTile';
+import type {MapViewport} from '@/platform/MapView';
+import {
+  type Observable,
+  combineUnsubscribes,
+  createObservable,
+} from '@/utils/observable';
 
 import type {ServiceDependencies} from '../ServiceDependencies';
 import {createTaskScheduler} from './createTaskScheduler';
@@ -45,7 +46,7 @@ export function startLayerMonitor(
   const scheduler = createTaskScheduler(runProbe);
   let isActive = false;
   let probeCount = 0;
-  let lastProbeAt = 0;
+  let lastProbeAtMs = 0;
   let failedTile: TileCoordinates | null = null;
 
   /** Alternates between a tile that keeps failing and others, to tell one bad tile from a failed service. */
@@ -63,7 +64,7 @@ export function startLayerMonitor(
       return null;
     }
     const tile = chooseTile(currentViewport);
-    lastProbeAt = Date.now();
+    lastProbeAtMs = Date.now();
     const result = await probeTile(
       apiClient,
       buildTileUrl(layer, tile),
@@ -115,7 +116,7 @@ export function startLayerMonitor(
     updateActivity();
     if (isActive && health.get().isMounted) {
       const remainingIntervalMs =
-        lastProbeAt + MIN_MOVEMENT_PROBE_INTERVAL_MS - Date.now();
+        lastProbeAtMs + MIN_MOVEMENT_PROBE_INTERVAL_MS - Date.now();
       scheduler.runWithin(Math.max(PROBE_DELAY_MS, remainingIntervalMs));
     }
   }

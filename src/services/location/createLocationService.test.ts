@@ -52,7 +52,7 @@ describe('permission', () => {
     },
   );
 
-  it('takes the fix and the watch with it when it is revoked', async () => {
+  it('clears the fix and stops the watch when it is revoked', async () => {
     const {location, geolocation} = await startLocationService();
     location.acquireWatch('foreground');
     geolocation.emitFix();

@@ -1,4 +1,4 @@
-import {buildPlace, storePlaces} from '@test/builders/buildPlace';
+import {buildPlace, storePlaces} from '@test/builders/places';
 import {createFakeDevice} from '@test/fakes/createFakeDevice';
 
 import {createPlaceStore} from './createPlaceStore';
@@ -44,7 +44,7 @@ it('keeps the previous version when the write fails', () => {
 it('does not read a removed place after a restart', () => {
   const {platform, store} = createStoreWithPlace();
 
-  store.removePlace(PLACE.id);
+  store.deletePlace(PLACE.id);
 
   expect(createPlaceStore({platform}).records.get()).toEqual([]);
 });

@@ -1,5 +1,6 @@
-import {createRecordStore} from '@/storage/createRecordStore';
 import {type PlaceInput, placeSchema} from '@okolica/core/places/place';
+
+import {createRecordStore} from '@/storage/createRecordStore';
 
 import type {ServiceDependencies} from '../ServiceDependencies';
 
@@ -31,6 +32,6 @@ export function createPlaceStore({
     unreadableCount: store.unreadableCount,
     getPlace: store.getRecord,
     savePlace,
-    removePlace: store.removeRecord,
+    deletePlace: store.removeRecord,
   };
 }

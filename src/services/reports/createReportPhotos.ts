@@ -1,8 +1,9 @@
-import type {Photos} from '@/platform/Photos';
 import {
   PHOTO_MAX_BYTES,
   PHOTO_MAX_SIDE_PX,
 } from '@okolica/core/reports/reportInput';
+
+import type {Photos} from '@/platform/Photos';
 
 import type {Report} from './report';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import {startReportQueue} from '@test/startReportQueue';
+import {startReportQueue} from '@test/reports/startReportQueue';
 
 const RUN_OPTIONS = {seed: 20_260_105, numRuns: 200};
 const DAY_MS = 86_400_000;

@@ -1,5 +1,5 @@
 import {buildReportContent} from '@test/builders/reports';
-import {startReportQueue} from '@test/startReportQueue';
+import {startReportQueue} from '@test/reports/startReportQueue';
 
 const HOUR_MS = 3_600_000;
 
@@ -12,7 +12,7 @@ async function toggleOffAndOn(observable, offDurationMs = 0) {
   await advanceTime(0);
 }
 
-async function flickerConnection(device, cycleCount) {
+async function cycleConnection(device, cycleCount) {
   for (let cycle = 0; cycle < cycleCount; cycle++) {
     await toggleOffAndOn(device.isOnline, 55_000);
     await advanceTime(5000);
@@ -126,7 +126,7 @@ it.each(['networkError', 'hang'])(
     device.isOnline.set(false);
     const id = await submitReport();
 
-    await flickerConnection(device, 120);
+    await cycleConnection(device, 120);
 
     expect(getReport(id)).toMatchObject({
       status: 'Queued',

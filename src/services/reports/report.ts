@@ -1,10 +1,9 @@
-import {z} from 'zod';
-
 import {latLonSchema} from '@okolica/core/geo/geometry';
 import {
   type ReportInput,
   reportCategorySchema,
 } from '@okolica/core/reports/reportInput';
+import {z} from 'zod';
 
 const reportErrorSchema = z.object({
   code: z.enum([
@@ -15,7 +14,7 @@ const reportErrorSchema = z.object({
     'refused',
     'photoMissing',
   ]),
-  /** The server's own words, shown in place of the text for `code`. */
+  /** `message` of the error response, shown in place of the text for `code`. */
   message: z.string().optional(),
 });
 

@@ -1,4 +1,4 @@
-import {startReportQueue} from '@test/startReportQueue';
+import {startReportQueue} from '@test/reports/startReportQueue';
 
 const HOUR_MS = 3_600_000;
 

@@ -76,8 +76,9 @@ export function applyUploadResult(
       );
     default: {
       const error = {code: result.outcome, message: result.message};
-      const isLostByDevice = isInterrupted && result.outcome === 'noResponse';
-      return isEarly || isLostByDevice
+      const isClientInterruption =
+        isInterrupted && result.outcome === 'noResponse';
+      return isEarly || isClientInterruption
         ? postponeReport(report, FIRST_RETRY_DELAY_MS, error)
         : countFailedAttempt(report, error);
     }

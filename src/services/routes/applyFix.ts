@@ -1,4 +1,3 @@
-import type {LocationFix} from '@/platform/Geolocation';
 import {getDistanceM} from '@okolica/core/geo/distance';
 import {
   MAX_POINT_ACCURACY_M,
@@ -7,6 +6,8 @@ import {
   type RoutePoint,
 } from '@okolica/core/routes/route';
 import {getStepDistanceM} from '@okolica/core/routes/track';
+
+import type {LocationFix} from '@/platform/Geolocation';
 
 import type {Recording} from './Recording';
 import {CHUNK_SIZE, type PointChunk} from './createRouteStore';

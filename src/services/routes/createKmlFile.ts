@@ -1,8 +1,8 @@
+import {buildKml} from '@okolica/core/routes/kml';
+import type {Route, RoutePoint} from '@okolica/core/routes/route';
 import dayjs from 'dayjs';
 
 import type {SharedFile} from '@/platform/ShareSheet';
-import {buildKml} from '@okolica/core/routes/kml';
-import type {Route, RoutePoint} from '@okolica/core/routes/route';
 
 export function createKmlFile(route: Route, points: RoutePoint[]): SharedFile {
   return {

@@ -1,6 +1,6 @@
-import {buildStraightTrack, storeRoutes} from '@test/builders/storeRoutes';
+import {buildStraightTrack, storeRoutes} from '@test/builders/routes';
 import {createFakeDevice} from '@test/fakes/createFakeDevice';
-import {startTestRecorder} from '@test/startTestRecorder';
+import {startTestRecorder} from '@test/routes/startTestRecorder';
 
 describe('after a kill', () => {
   it('restores the route as Paused with the points of every chunk', async () => {

@@ -1,6 +1,6 @@
-import {buildStraightTrack, storeRoutes} from '@test/builders/storeRoutes';
+import {buildStraightTrack, storeRoutes} from '@test/builders/routes';
 import {createFakeDevice} from '@test/fakes/createFakeDevice';
-import {startTestRecorder} from '@test/startTestRecorder';
+import {startTestRecorder} from '@test/routes/startTestRecorder';
 
 describe('the filters', () => {
   it.each([

@@ -1,3 +1,4 @@
+import {MAX_ROUTE_POINT_COUNT} from '@okolica/core/routes/route';
 import {v4 as createUuid} from 'uuid';
 
 import type {LocationFix} from '@/platform/Geolocation';
@@ -7,7 +8,6 @@ import {
   combineUnsubscribes,
   createObservable,
 } from '@/utils/observable';
-import {MAX_ROUTE_POINT_COUNT} from '@okolica/core/routes/route';
 
 import type {ServiceDependencies} from '../ServiceDependencies';
 import {

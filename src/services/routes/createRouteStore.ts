@@ -1,14 +1,14 @@
-import {z} from 'zod';
-
-import type {KeyValueStore} from '@/platform/KeyValueStore';
-import {type RecordStore, createRecordStore} from '@/storage/createRecordStore';
-import {parseStoredValue} from '@/storage/parseStoredValue';
 import {
   type Route,
   type RoutePoint,
   routePointSchema,
   routeSchema,
 } from '@okolica/core/routes/route';
+import {z} from 'zod';
+
+import type {KeyValueStore} from '@/platform/KeyValueStore';
+import {type RecordStore, createRecordStore} from '@/storage/createRecordStore';
+import {parseStoredValue} from '@/storage/parseStoredValue';
 
 /** MMKV rewrites a whole value on each write, so a new point rewrites only its own chunk. */
 export const CHUNK_SIZE = 200;

@@ -1,5 +1,7 @@
 import type {Route} from '@okolica/core/routes/route';
 
+import {sortNewestFirst} from '@/utils/sortNewestFirst';
+
 import {type Recording, toRoute} from './Recording';
 
 /** The active route, then the finished ones from the newest. `recording` is ahead of its stored record after a kill. */
@@ -7,8 +9,9 @@ export function listRoutes(
   storedRoutes: Route[],
   recording: Recording | null,
 ): Route[] {
-  const finishedRoutes = storedRoutes
-    .filter(route => route.status === 'Finished')
-    .sort((first, second) => (first.startedAt < second.startedAt ? 1 : -1));
+  const finishedRoutes = sortNewestFirst(
+    storedRoutes.filter(route => route.status === 'Finished'),
+    route => route.startedAt,
+  );
   return recording ? [toRoute(recording), ...finishedRoutes] : finishedRoutes;
 }

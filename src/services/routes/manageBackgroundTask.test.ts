@@ -1,5 +1,5 @@
 import {createFakeDevice} from '@test/fakes/createFakeDevice';
-import {startTestRecorder} from '@test/startTestRecorder';
+import {startTestRecorder} from '@test/routes/startTestRecorder';
 
 async function startRoute({
   backgroundTracking = true,

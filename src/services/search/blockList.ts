@@ -15,9 +15,9 @@ export function createListWriter(storage: KeyValueStore, name: string) {
     const block = lines.join('\n');
     try {
       storage.set(`${name}/${blockCount}`, block);
-    } catch {
+    } catch (error) {
       throw new StorageWriteError(
-        `Cannot store block ${blockCount} of ${name}.`,
+        `Cannot store block ${blockCount} of ${name}: ${String(error)}`,
       );
     }
     lines = [];
@@ -57,6 +57,10 @@ export function readListValues(
     if (!linesByKey.has(key)) {
       linesByKey.set(key, storage.getString(key)?.split('\n'));
     }
-    return JSON.parse(linesByKey.get(key)?.[index % BLOCK_SIZE] ?? '');
+    const line = linesByKey.get(key)?.[index % BLOCK_SIZE];
+    if (line === undefined) {
+      throw new Error(`Block ${key} has no value for index ${index}.`);
+    }
+    return JSON.parse(line);
   });
 }

@@ -1,9 +1,3 @@
-import {z} from 'zod';
-
-import type {SearchQuery} from '@/api/searchApi';
-import type {Platform} from '@/platform/Platform';
-import {parseStoredValue} from '@/storage/parseStoredValue';
-import {createObservable} from '@/utils/observable';
 import {findItemIndexes} from '@okolica/core/search/findItemIndexes';
 import {
   createGroupBuilder,
@@ -17,6 +11,12 @@ import {
   type SearchItem,
   searchItemSchema,
 } from '@okolica/core/search/searchItem';
+import {z} from 'zod';
+
+import type {SearchQuery} from '@/api/fetchSearchResults';
+import type {Platform} from '@/platform/Platform';
+import {parseStoredValue} from '@/storage/parseStoredValue';
+import {createObservable} from '@/utils/observable';
 
 import {createListWriter, hasList, readListValues} from './blockList';
 import {runInSlices} from './runInSlices';
@@ -75,8 +75,8 @@ export function createIndexStore({cacheStorage, searchIndexStorage}: Platform) {
     return hasList(searchIndexStorage, `${generation}/groups`);
   }
 
-  /** Writes a new copy beside the current one, which answers queries until `commitCopy`. */
-  function createCopyWriter() {
+  /** Writes a new copy beside the current one, which answers queries until `commitIndex`. */
+  function createIndexWriter() {
     const generation = (manifest.get()?.generation ?? 0) + 1;
     const itemList = createListWriter(
       searchIndexStorage,
@@ -93,7 +93,7 @@ export function createIndexStore({cacheStorage, searchIndexStorage}: Platform) {
       groupBuilder.addItem(item);
     }
 
-    async function commitCopy(etag: string | undefined, signal: AbortSignal) {
+    async function commitIndex(etag: string | undefined, signal: AbortSignal) {
       await runInSlices(groupBuilder.groups, groupList.appendValue, signal);
       const copy: IndexManifest = {
         formatVersion: FORMAT_VERSION,
@@ -108,10 +108,10 @@ export function createIndexStore({cacheStorage, searchIndexStorage}: Platform) {
       manifest.set(copy);
     }
 
-    return {addItem, commitCopy};
+    return {addItem, commitIndex};
   }
 
-  function removeCopy(): void {
+  function deleteIndex(): void {
     cacheStorage.remove(MANIFEST_KEY);
     searchIndexStorage.clearAll();
     index = undefined;
@@ -132,8 +132,8 @@ export function createIndexStore({cacheStorage, searchIndexStorage}: Platform) {
     manifest,
     findItems,
     hasBlocks,
-    createCopyWriter,
-    removeCopy,
+    createIndexWriter,
+    deleteIndex,
     removeUnusedBlocks,
   };
 }

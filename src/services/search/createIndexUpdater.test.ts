@@ -1,6 +1,6 @@
 import {buildAddress} from '@test/builders/searchItems';
 import {createFakeDevice} from '@test/fakes/createFakeDevice';
-import {publishSearchItems} from '@test/fakes/publishSearchItems';
+import {publishSearchItems} from '@test/search/publishSearchItems';
 import {startTestServices} from '@test/startTestServices';
 
 const HOUR_MS = 3_600_000;
@@ -50,7 +50,7 @@ it('frees the blocks of the replaced copy', async () => {
   const {search} = await launchApp(device);
 
   expect(device.searchIndexStorage.getSizeBytes()).toBe(
-    search.indexCopy.get().sizeBytes,
+    search.indexManifest.get().sizeBytes,
   );
 });
 

@@ -1,4 +1,4 @@
-import {IndexTooLargeError} from '@/api/searchIndexApi';
+import {IndexTooLargeError} from '@/api/fetchIndexPage';
 import {
   type Unsubscribe,
   combineUnsubscribes,
@@ -21,7 +21,7 @@ export type IndexUpdate =
   | {status: 'downloading'; progress: number}
   | {status: 'waitingForWifi'; sizeBytes: number | undefined};
 
-function describeFailure(error: unknown): IndexUpdate {
+function toFailureState(error: unknown): IndexUpdate {
   if (
     error instanceof IndexTooLargeError &&
     error.maxBytes === MAX_METERED_BYTES
@@ -65,6 +65,7 @@ export function createIndexUpdater(
 
   function cancelUpdate(): void {
     cancelScheduledCheck?.();
+    isCheckDue = true;
     activeDownload?.abort();
     activeDownload = undefined;
     update.set({status: 'idle'});
@@ -85,7 +86,7 @@ export function createIndexUpdater(
       getMaxBytes,
       signal,
       onProgress: progress => update.set({status: 'downloading', progress}),
-    }).then((): IndexUpdate => ({status: 'upToDate'}), describeFailure);
+    }).then((): IndexUpdate => ({status: 'upToDate'}), toFailureState);
     if (signal.aborted) {
       return;
     }

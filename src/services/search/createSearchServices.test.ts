@@ -1,6 +1,6 @@
 import {buildAddress} from '@test/builders/searchItems';
 import {createFakeDevice} from '@test/fakes/createFakeDevice';
-import {publishSearchItems} from '@test/fakes/publishSearchItems';
+import {publishSearchItems} from '@test/search/publishSearchItems';
 import {startTestServices} from '@test/startTestServices';
 
 const ITEMS = [buildAddress('Polna 1'), buildAddress('Polna 2')];
@@ -120,5 +120,19 @@ it('stores nothing from a download during which the cache is cleared', async () 
   search.clearCache();
   await jest.advanceTimersByTimeAsync(100);
 
-  expect(search.indexCopy.get()).toBeNull();
+  expect(search.indexManifest.get()).toBeNull();
+});
+
+it('downloads a cleared index on the next return to the foreground', async () => {
+  const device = createFakeDevice();
+  publishSearchItems(device.http, ITEMS);
+  const {search} = startTestServices(device);
+  await jest.advanceTimersByTimeAsync(100);
+  search.clearCache();
+
+  device.isForeground.set(false);
+  device.isForeground.set(true);
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(search.indexManifest.get()).not.toBeNull();
 });

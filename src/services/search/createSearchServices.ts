@@ -1,6 +1,7 @@
-import {type SearchQuery, fetchSearchResults} from '@/api/searchApi';
-import type {Observable} from '@/utils/observable';
 import type {SearchItem} from '@okolica/core/search/searchItem';
+
+import {type SearchQuery, fetchSearchResults} from '@/api/fetchSearchResults';
+import type {Observable} from '@/utils/observable';
 
 import type {ServiceDependencies} from '../ServiceDependencies';
 import {type IndexManifest, createIndexStore} from './createIndexStore';
@@ -20,21 +21,21 @@ export function createSearchServices(
   const {apiClient, platform} = dependencies;
   const store = createIndexStore(platform);
   const updater = createIndexUpdater(dependencies, store);
-  const indexCopy: Observable<IndexManifest | null> = store.manifest;
+  const indexManifest: Observable<IndexManifest | null> = store.manifest;
   const indexUpdate: Observable<IndexUpdate> = updater.update;
 
   function clearCache(): void {
     updater.cancelUpdate();
-    store.removeCopy();
+    store.deleteIndex();
   }
 
-  function replaceBrokenCopy(): void {
+  function replaceCorruptIndex(): void {
     clearCache();
     updater.resumeUpdates();
   }
 
   function findCachedItems(query: SearchQuery): SearchResults {
-    const copy = indexCopy.get();
+    const copy = indexManifest.get();
     if (!copy) {
       throw new Error(
         'The server is unreachable and no search index is stored.',
@@ -43,7 +44,7 @@ export function createSearchServices(
     try {
       return {items: store.findItems(copy, query), isFromCache: true};
     } catch (error) {
-      replaceBrokenCopy();
+      replaceCorruptIndex();
       throw error;
     }
   }
@@ -53,15 +54,15 @@ export function createSearchServices(
     query: SearchQuery,
     signal?: AbortSignal,
   ): Promise<SearchResults> {
-    const copy = indexCopy.get();
+    const copy = indexManifest.get();
     if (copy && !store.hasBlocks(copy)) {
-      replaceBrokenCopy();
+      replaceCorruptIndex();
     }
     if (!platform.isOnline.get()) {
       return findCachedItems(query);
     }
     try {
-      const timeout = indexCopy.get() ? FALLBACK_TIMEOUT_MS : undefined;
+      const timeout = indexManifest.get() ? FALLBACK_TIMEOUT_MS : undefined;
       const items = await fetchSearchResults(apiClient, query, {
         signal,
         timeout,
@@ -85,7 +86,7 @@ export function createSearchServices(
   }
 
   return {
-    indexCopy,
+    indexManifest,
     indexUpdate,
     start: updater.start,
     /** Downloads a changed index now, also on a metered connection. */

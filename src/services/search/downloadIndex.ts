@@ -1,10 +1,10 @@
-import type {AxiosInstance} from 'axios';
-
-import {type IndexPage, fetchIndexPage} from '@/api/searchIndexApi';
 import {
   type SearchItem,
   searchItemSchema,
 } from '@okolica/core/search/searchItem';
+import type {AxiosInstance} from 'axios';
+
+import {type IndexPage, fetchIndexPage} from '@/api/fetchIndexPage';
 
 import type {IndexStore} from './createIndexStore';
 import {runInSlices} from './runInSlices';
@@ -74,9 +74,9 @@ export async function downloadIndex(
   }
 
   try {
-    const {addItem, commitCopy} = store.createCopyWriter();
+    const {addItem, commitIndex} = store.createIndexWriter();
     await readPages(firstPage, addItem, options);
-    await commitCopy(firstPage.etag, signal);
+    await commitIndex(firstPage.etag, signal);
   } finally {
     await store.removeUnusedBlocks(signal);
   }

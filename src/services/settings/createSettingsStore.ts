@@ -1,13 +1,14 @@
+import {COORDINATE_FORMATS} from '@okolica/core/coordinates/coordinatePair';
+import {languageSchema} from '@okolica/core/language';
 import {z} from 'zod';
 
 import type {Platform} from '@/platform/Platform';
 import {createStoredValue} from '@/storage/createStoredValue';
 import type {Observable} from '@/utils/observable';
-import {languageSchema} from '@okolica/core/language';
 
 const settingsSchema = z.object({
   language: languageSchema,
-  coordFormat: z.enum(['wgs84', 'cs92']),
+  coordFormat: z.enum(COORDINATE_FORMATS),
   backgroundTracking: z.boolean(),
   batteryWarningSeen: z.boolean(),
   recentSearches: z.array(z.string()),

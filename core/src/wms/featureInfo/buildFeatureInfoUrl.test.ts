@@ -1,6 +1,6 @@
 import proj4 from 'proj4';
 
-import {buildWmsLayer} from '@test/builders/buildWmsLayer';
+import {buildWmsLayer} from '@test/builders/wmsLayers';
 
 import {buildFeatureInfoUrl} from './buildFeatureInfoUrl';
 

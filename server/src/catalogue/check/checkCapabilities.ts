@@ -1,4 +1,4 @@
-import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
+import {DEFAULT_WMS_VERSION, type WmsLayer} from '@okolica/core/wms/wmsLayer';
 
 import {assertWebMercator} from '../assertWebMercator';
 import type {Capabilities, ServiceLayer} from '../parseCapabilities';
@@ -34,7 +34,10 @@ export async function checkCapabilities(
   const serviceLayers = findServiceLayers(entry, capabilities);
   return [
     await runCheck('version', () =>
-      assertOffered([entry.wmsVersion ?? '1.3.0'], [capabilities.version]),
+      assertOffered(
+        [entry.wmsVersion ?? DEFAULT_WMS_VERSION],
+        [capabilities.version],
+      ),
     ),
     await runCheck('layers', () =>
       assertOffered(entry.layers.split(','), [...capabilities.layers.keys()]),

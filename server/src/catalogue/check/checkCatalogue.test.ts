@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 
-import {buildCapabilities} from '@test/builders/buildCapabilities';
-import {buildWmsLayer} from '@test/builders/buildWmsLayer';
+import {buildCapabilities} from '@test/builders/capabilities';
+import {buildWmsLayer} from '@test/builders/wmsLayers';
 import {setUpStubService} from '@test/server/setUpStubService';
 
 import {BOROWIN_DIRECTORY} from '../../../../dev/defaults';

@@ -1,5 +1,5 @@
 import type {LatLon} from '@okolica/core/geo/geometry';
-import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
+import {DEFAULT_WMS_VERSION, type WmsLayer} from '@okolica/core/wms/wmsLayer';
 
 import {fetchCapabilities} from '../fetchCapabilities';
 import type {CheckResult} from './CheckResult';
@@ -10,7 +10,11 @@ export interface CheckRow extends CheckResult {
 }
 
 function isSameService(first: WmsLayer, second: WmsLayer): boolean {
-  return first.url === second.url && first.wmsVersion === second.wmsVersion;
+  return (
+    first.url === second.url &&
+    (first.wmsVersion ?? DEFAULT_WMS_VERSION) ===
+      (second.wmsVersion ?? DEFAULT_WMS_VERSION)
+  );
 }
 
 /** Checks services concurrently, but the entries of one service in sequence, because of rate limits. */

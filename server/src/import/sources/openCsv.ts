@@ -80,10 +80,10 @@ export async function openCsv(
     ),
   );
   const layer = candidates.reduce((best, candidate) => {
-    const advantage =
+    const scoreDifference =
       countKnownColumns(candidate.columns) - countKnownColumns(best.columns) ||
       candidate.columns.length - best.columns.length;
-    return advantage > 0 ? candidate : best;
+    return scoreDifference > 0 ? candidate : best;
   });
 
   async function* readRows() {

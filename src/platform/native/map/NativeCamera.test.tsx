@@ -1,4 +1,4 @@
-import {renderNativeMap} from '@test/renderNativeMap';
+import {renderNativeMap} from '@test/map/renderNativeMap';
 
 import {CAMERA_DURATION_MS} from '../../MapView';
 

@@ -2,7 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {View} from 'react-native';
 
 import {SHAPE_ANCHORS} from '@/map/anchors';
-import {renderNativeMap} from '@test/renderNativeMap';
+import {renderNativeMap} from '@test/map/renderNativeMap';
 
 const POINT = {lat: 52, lon: 21};
 

@@ -4,6 +4,7 @@ import {
   type ViewState,
   type ViewStateChangeEvent,
 } from '@maplibre/maplibre-react-native';
+import {toLatLon} from '@okolica/core/geo/geometry';
 import {useRef, useState} from 'react';
 import {
   type LayoutChangeEvent,
@@ -11,8 +12,6 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-
-import {toLatLon} from '@okolica/core/geo/geometry';
 
 import type {MapViewProps} from '../../MapView';
 import {NativeCamera} from './NativeCamera';

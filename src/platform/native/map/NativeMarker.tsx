@@ -2,10 +2,9 @@ import {
   ViewAnnotation,
   type ViewAnnotationRef,
 } from '@maplibre/maplibre-react-native';
+import {toLatLon, toPosition} from '@okolica/core/geo/geometry';
 import {useRef} from 'react';
 import {View} from 'react-native';
-
-import {toLatLon, toPosition} from '@okolica/core/geo/geometry';
 
 import type {MapMarker} from '../../MapView';
 

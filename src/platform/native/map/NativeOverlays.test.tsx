@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {getOverlayAnchorId} from '@/map/anchors';
 import {emitLog} from '@test/fakes/mapLibre/fakeMapLibre';
-import {renderNativeMap} from '@test/renderNativeMap';
+import {renderNativeMap} from '@test/map/renderNativeMap';
 
 const PLOTS_TILE_ERROR =
   'Failed to load tile 16/36600/21500=>16 for source overlay-plots: HTTP status code 500';

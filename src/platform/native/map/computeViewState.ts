@@ -1,5 +1,11 @@
 import type {Bounds} from '@okolica/core/geo/bounds';
-import type {LatLon} from '@okolica/core/geo/geometry';
+import {toPosition} from '@okolica/core/geo/geometry';
+import {
+  getUnitsPerPixel,
+  offsetPoint,
+  projectPoint,
+  unprojectPoint,
+} from '@okolica/core/geo/mercator';
 
 import {
   type CameraPadding,
@@ -7,9 +13,6 @@ import {
   MAP_MIN_ZOOM,
   type MapCamera,
 } from '../../MapView';
-
-const WORLD_SIZE_PX = 512;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export interface MapSize {
   width: number;
@@ -23,27 +26,6 @@ export interface ZoomAndBearing {
 
 interface ViewState extends ZoomAndBearing {
   center: [lon: number, lat: number];
-}
-
-/** Web Mercator on the unit sphere: x grows eastwards and y northwards, both from -π to π. */
-interface MercatorPoint {
-  x: number;
-  y: number;
-}
-
-function projectPoint({lat, lon}: LatLon): MercatorPoint {
-  return {
-    x: lon * RADIANS_PER_DEGREE,
-    y: Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)),
-  };
-}
-
-function unprojectPoint({x, y}: MercatorPoint): ViewState['center'] {
-  return [x / RADIANS_PER_DEGREE, Math.atan(Math.sinh(y)) / RADIANS_PER_DEGREE];
-}
-
-function getUnitsPerPixel(zoom: number): number {
-  return (2 * Math.PI) / (WORLD_SIZE_PX * 2 ** zoom);
 }
 
 function clampZoom(zoom: number): number {
@@ -65,10 +47,10 @@ function fitBounds(
   );
 
   return {
-    focus: {
+    focus: unprojectPoint({
       x: (southWest.x + northEast.x) / 2,
       y: (southWest.y + northEast.y) / 2,
-    },
+    }),
     zoom: clampZoom(Math.log2(getUnitsPerPixel(0) / unitsPerPixel)),
     bearing: 0,
   };
@@ -88,25 +70,16 @@ export function computeViewState(
     'bounds' in target
       ? fitBounds(target.bounds, size, padding)
       : {
-          focus: projectPoint(target.center),
+          focus: target.center,
           zoom: clampZoom(target.zoom ?? current.zoom),
           bearing: target.bearing ?? current.bearing,
         };
 
   // From the focus to the centre of the view, along the screen's axes.
-  const offsetRight =
-    ((padding.right - padding.left) / 2) * getUnitsPerPixel(zoom);
-  const offsetUp =
-    ((padding.top - padding.bottom) / 2) * getUnitsPerPixel(zoom);
-  const sin = Math.sin(bearing * RADIANS_PER_DEGREE);
-  const cos = Math.cos(bearing * RADIANS_PER_DEGREE);
-
-  return {
-    center: unprojectPoint({
-      x: focus.x + offsetRight * cos + offsetUp * sin,
-      y: focus.y - offsetRight * sin + offsetUp * cos,
-    }),
-    zoom,
-    bearing,
+  const offset = {
+    rightPx: (padding.right - padding.left) / 2,
+    upPx: (padding.top - padding.bottom) / 2,
   };
+  const center = toPosition(offsetPoint(focus, offset, {zoom, bearing}));
+  return {center, zoom, bearing};
 }

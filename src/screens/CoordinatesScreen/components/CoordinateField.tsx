@@ -1,8 +1,3 @@
-import {type Control, useController, useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
-import {Platform} from 'react-native';
-
-import {TextField} from '@/components/TextField';
 import {
   type CoordinateError,
   type CoordinateInput,
@@ -12,6 +7,11 @@ import type {CoordinatePair} from '@okolica/core/coordinates/coordinatePair';
 import type {Axis} from '@okolica/core/coordinates/parseCoordinate';
 import {parseCoordinatePair} from '@okolica/core/coordinates/parseCoordinatePair';
 import type {LatLon} from '@okolica/core/geo/geometry';
+import {type Control, useController, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Platform} from 'react-native';
+
+import {TextField} from '@/components/TextField';
 
 /** The number pads of iOS and the decimal pad of Android have no minus sign. */
 const KEYBOARD_TYPE =

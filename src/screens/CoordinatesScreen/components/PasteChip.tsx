@@ -1,3 +1,5 @@
+import type {CoordinatePair} from '@okolica/core/coordinates/coordinatePair';
+import {parseCoordinatePair} from '@okolica/core/coordinates/parseCoordinatePair';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
@@ -6,8 +8,6 @@ import {Chip} from '@/components/Chip';
 import {Row} from '@/components/Stack';
 import {useToast} from '@/hooks/useToast';
 import {usePlatform} from '@/platform/PlatformContext';
-import type {CoordinatePair} from '@okolica/core/coordinates/coordinatePair';
-import {parseCoordinatePair} from '@okolica/core/coordinates/parseCoordinatePair';
 
 interface PasteChipProps {
   onPastePair: (pair: CoordinatePair) => void;

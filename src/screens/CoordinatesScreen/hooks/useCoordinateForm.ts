@@ -1,8 +1,4 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useState} from 'react';
-import {useForm} from 'react-hook-form';
-
-import {useSetting} from '@/hooks/useSetting';
 import {
   type CoordinateInput,
   convertInput,
@@ -15,6 +11,10 @@ import type {
 } from '@okolica/core/coordinates/coordinatePair';
 import {parseCoordinatePair} from '@okolica/core/coordinates/parseCoordinatePair';
 import type {LatLon} from '@okolica/core/geo/geometry';
+import {useState} from 'react';
+import {useForm} from 'react-hook-form';
+
+import {useSetting} from '@/hooks/useSetting';
 
 interface FormatChange {
   source: CoordinateInput;

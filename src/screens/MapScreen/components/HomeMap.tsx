@@ -1,3 +1,4 @@
+import type {LatLon} from '@okolica/core/geo/geometry';
 import {useAtomValue, useSetAtom} from 'jotai';
 import {match} from 'ts-pattern';
 
@@ -5,7 +6,6 @@ import {type MapSheetState, mapSheetAtom, viewportAtom} from '@/atoms/mapAtoms';
 import {BaseMap} from '@/components/BaseMap';
 import {Pin} from '@/components/Pin';
 import {useMapActions} from '@/hooks/useMapActions';
-import type {LatLon} from '@okolica/core/geo/geometry';
 
 import {useHomeCamera} from '../hooks/useHomeCamera';
 import {useMapPressHandlers} from '../hooks/useMapPressHandlers';

@@ -1,3 +1,4 @@
+import {doBoundsIntersect, getBounds} from '@okolica/core/geo/bounds';
 import {useAtomValue} from 'jotai';
 import MapIcon from 'lucide-react-native/icons/map';
 import {useMemo} from 'react';
@@ -7,7 +8,6 @@ import {mapSheetAtom, viewportAtom} from '@/atoms/mapAtoms';
 import {Chip} from '@/components/Chip';
 import {useMapActions} from '@/hooks/useMapActions';
 import {usePlatform} from '@/platform/PlatformContext';
-import {doBoundsIntersect, getBounds} from '@okolica/core/geo/bounds';
 
 /** The way back when the municipality, and the base map with it, has left the view. */
 export function MunicipalityPill() {

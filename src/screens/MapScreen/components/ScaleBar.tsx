@@ -1,3 +1,7 @@
+import {
+  getMetersPerPixel,
+  getScaleBarLengthM,
+} from '@okolica/core/geo/mapScale';
 import {useAtomValue} from 'jotai';
 import {View} from 'react-native';
 import styled from 'styled-components/native';
@@ -6,10 +10,6 @@ import {viewportAtom} from '@/atoms/mapAtoms';
 import {AppText} from '@/components/AppText';
 import {color} from '@/constants/color';
 import {useFormatters} from '@/hooks/useFormatters';
-import {
-  getMetersPerPixel,
-  getScaleBarLengthM,
-} from '@okolica/core/geo/mapScale';
 
 const MAX_WIDTH = 96;
 

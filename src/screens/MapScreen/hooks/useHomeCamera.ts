@@ -1,3 +1,4 @@
+import {getBounds} from '@okolica/core/geo/bounds';
 import {useIsFocused} from '@react-navigation/native';
 import {useAtomValue} from 'jotai';
 import {useMemo} from 'react';
@@ -5,7 +6,6 @@ import {useMemo} from 'react';
 import {cameraTargetAtom} from '@/atoms/mapAtoms';
 import type {MapCamera} from '@/platform/MapView';
 import {usePlatform} from '@/platform/PlatformContext';
-import {getBounds} from '@okolica/core/geo/bounds';
 
 import {useMapLayout} from './useMapLayout';
 

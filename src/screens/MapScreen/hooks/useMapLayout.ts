@@ -15,7 +15,7 @@ export const TOOLBAR_HEIGHT = 64;
 /** The search bar with the chips, a back button, or nothing. */
 const HEADER_HEIGHTS = {search: 108, back: 56, none: 0};
 
-/** With less map than this above a sheet, the search bar gives way to the map. */
+/** With less map than this above a sheet, the search bar is hidden. */
 const MIN_HEIGHT_FOR_SEARCH = 360;
 
 type MapHeader = keyof typeof HEADER_HEIGHTS;

@@ -1,8 +1,8 @@
+import type {LatLon} from '@okolica/core/geo/geometry';
 import {useAtomValue} from 'jotai';
 
 import {mapSheetAtom} from '@/atoms/mapAtoms';
 import {useMapActions} from '@/hooks/useMapActions';
-import type {LatLon} from '@okolica/core/geo/geometry';
 
 import {useCanIdentify} from '../identify/useCanIdentify';
 import {useAddVertex} from '../measure/useAddVertex';

@@ -1,3 +1,4 @@
+import type {LabeledFeature} from '@okolica/core/wms/featureInfo/labelFeatures';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 
@@ -5,7 +6,6 @@ import {AppText} from '@/components/AppText';
 import {DetailRow} from '@/components/DetailRow';
 import {Column} from '@/components/Stack';
 import {useOpenUrl} from '@/hooks/useOpenUrl';
-import type {LabeledFeature} from '@okolica/core/wms/featureInfo/labelFeatures';
 
 /** Values come from third parties, so no other scheme may reach the system. */
 const WEB_URL_PATTERN = /^https?:\/\/\S+$/i;

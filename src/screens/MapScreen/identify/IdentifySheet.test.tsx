@@ -1,6 +1,6 @@
 import {act, screen, within} from '@testing-library/react-native';
 
-import {buildWmsLayer} from '@test/builders/buildWmsLayer';
+import {buildWmsLayer} from '@test/builders/wmsLayers';
 import {
   TILE_RESPONSE,
   createDeviceWithCatalogue,

@@ -1,7 +1,7 @@
+import type {LatLon} from '@okolica/core/geo/geometry';
 import {useTranslation} from 'react-i18next';
 
 import {useMapActions} from '@/hooks/useMapActions';
-import type {LatLon} from '@okolica/core/geo/geometry';
 
 import {MapSheet} from '../components/MapSheet';
 import {SheetHeader} from '../components/SheetHeader';

@@ -1,9 +1,9 @@
+import type {LatLon} from '@okolica/core/geo/geometry';
+import {isQueryableLayer} from '@okolica/core/wms/wmsLayer';
 import {useStore} from 'jotai';
 import {useState} from 'react';
 
 import {viewportAtom} from '@/atoms/mapAtoms';
-import type {LatLon} from '@okolica/core/geo/geometry';
-import {isQueryableLayer} from '@okolica/core/wms/wmsLayer';
 
 import {useLayersInView} from '../layers/useLayersInView';
 import {LayerResult} from './LayerResult';

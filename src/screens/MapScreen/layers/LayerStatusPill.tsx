@@ -15,8 +15,8 @@ import {useEnabledLayers} from './useEnabledLayers';
 const STATUSES_BY_URGENCY: LayerStatus[] = [
   'notResponding',
   'tilesMissing',
-  'tooFar',
-  'tooClose',
+  'belowMinZoom',
+  'aboveMaxZoom',
   'covered',
   'transparent',
   'offline',

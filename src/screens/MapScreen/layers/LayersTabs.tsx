@@ -1,3 +1,4 @@
+import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 import {useAtomValue, useSetAtom} from 'jotai';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -12,7 +13,6 @@ import {SegmentedControl} from '@/components/SegmentedControl';
 import {SCREEN_PADDING} from '@/constants/layout';
 import {useObservableSelector} from '@/hooks/useObservable';
 import {useServices} from '@/hooks/useServices';
-import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 
 import {OnMapList} from './OnMapList';
 import {CatalogueList} from './catalogue/CatalogueList';

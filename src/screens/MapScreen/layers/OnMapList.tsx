@@ -1,3 +1,4 @@
+import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 import {useAtomValue, useStore} from 'jotai';
 import Layers from 'lucide-react-native/icons/layers';
 import {useMemo, useRef} from 'react';
@@ -12,7 +13,6 @@ import {
 import {useObservable} from '@/hooks/useObservable';
 import {useServices} from '@/hooks/useServices';
 import {findLayers} from '@/services/layers/createLayerChoices';
-import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 
 import {SheetEmptyState} from './SheetEmptyState';
 import {SortableLayerRows} from './SortableLayerRows';

@@ -1,3 +1,4 @@
+import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo} from 'react-native';
@@ -8,7 +9,6 @@ import Sortable, {
 
 import {useServices} from '@/hooks/useServices';
 import {useStorageWrite} from '@/hooks/useStorageWrite';
-import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 
 import {LayerRow} from './row/LayerRow';
 import {ReorderHandle} from './row/ReorderHandle';
@@ -22,7 +22,7 @@ interface SortableLayerRowsProps {
 export function SortableLayerRows({layers, scrollRef}: SortableLayerRowsProps) {
   const {t} = useTranslation();
   const {choices} = useServices().layers;
-  const writeStorage = useStorageWrite();
+  const runStorageWrite = useStorageWrite();
   // The grid keeps a dropped row where it is, so it is remounted when the move was not saved.
   const [failedMoveCount, setFailedMoveCount] = useState(0);
 
@@ -33,7 +33,7 @@ export function SortableLayerRows({layers, scrollRef}: SortableLayerRowsProps) {
       if (!layer || !targetLayer || layer === targetLayer) {
         return;
       }
-      if (writeStorage(() => choices.moveLayer(layer, targetLayer))) {
+      if (runStorageWrite(() => choices.moveLayer(layer, targetLayer))) {
         AccessibilityInfo.announceForAccessibility(
           t('layers.moved', {
             title: layer.title,
@@ -45,7 +45,7 @@ export function SortableLayerRows({layers, scrollRef}: SortableLayerRowsProps) {
         setFailedMoveCount(count => count + 1);
       }
     },
-    [choices, layers, t, writeStorage],
+    [choices, layers, t, runStorageWrite],
   );
 
   const renderRow = useCallback<SortableGridRenderItem<WmsLayer>>(

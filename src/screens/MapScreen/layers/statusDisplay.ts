@@ -21,8 +21,8 @@ export const STATUS_DISPLAY: Record<
 > = {
   loading: {icon: Hourglass, tone: 'neutral'},
   visible: {icon: Eye, tone: 'success'},
-  tooFar: {icon: ZoomIn, tone: 'warning', fix: 'zoomIn'},
-  tooClose: {icon: ZoomOut, tone: 'warning', fix: 'zoomOut'},
+  belowMinZoom: {icon: ZoomIn, tone: 'warning', fix: 'zoomIn'},
+  aboveMaxZoom: {icon: ZoomOut, tone: 'warning', fix: 'zoomOut'},
   transparent: {icon: EyeOff, tone: 'warning', fix: 'restoreOpacity'},
   covered: {icon: Layers, tone: 'warning', fix: 'moveToTop'},
   tilesMissing: {icon: GridX, tone: 'warning', fix: 'retry'},

@@ -1,9 +1,9 @@
+import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 import {match} from 'ts-pattern';
 
 import {useServices} from '@/hooks/useServices';
 import {useStorageWrite} from '@/hooks/useStorageWrite';
 import {getDefaultOpacity} from '@/services/layers/createLayerChoices';
-import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 
 import type {LayerFix} from './statusDisplay';
 import {useZoomIntoRange} from './useZoomIntoRange';
@@ -11,15 +11,17 @@ import {useZoomIntoRange} from './useZoomIntoRange';
 export function useApplyLayerFix() {
   const {choices, retryLayer} = useServices().layers;
   const zoomIntoRange = useZoomIntoRange();
-  const writeStorage = useStorageWrite();
+  const runStorageWrite = useStorageWrite();
 
   return (layer: WmsLayer, fix: LayerFix): void => {
     match(fix)
       .with('zoomIn', 'zoomOut', () => zoomIntoRange(layer))
       .with('restoreOpacity', () =>
-        writeStorage(() => choices.setOpacity(layer, getDefaultOpacity(layer))),
+        runStorageWrite(() =>
+          choices.setOpacity(layer, getDefaultOpacity(layer)),
+        ),
       )
-      .with('moveToTop', () => writeStorage(() => choices.moveToTop(layer)))
+      .with('moveToTop', () => runStorageWrite(() => choices.moveToTop(layer)))
       .with('retry', () => retryLayer(layer.id))
       .exhaustive();
   };

@@ -1,10 +1,10 @@
+import {localizeLayer} from '@okolica/core/wms/localizeLayer';
+import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 import {useMemo} from 'react';
 
 import {useObservableSelector} from '@/hooks/useObservable';
 import {useServices} from '@/hooks/useServices';
 import {useSetting} from '@/hooks/useSetting';
-import {localizeLayer} from '@okolica/core/wms/localizeLayer';
-import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 
 /** Localised. `undefined` while the phone has no copy of the catalogue. */
 export function useCatalogueLayers(): WmsLayer[] | undefined {

@@ -1,7 +1,7 @@
+import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 import {useMemo} from 'react';
 
 import {isInView} from '@/services/layers/layerStatus';
-import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 
 import {useEnabledLayers} from './useEnabledLayers';
 

@@ -1,8 +1,8 @@
+import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 import {useTranslation} from 'react-i18next';
 
 import {DetailRow} from '@/components/DetailRow';
 import {Column} from '@/components/Stack';
-import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 
 import {useScaleRangeText} from './useScaleRangeText';
 

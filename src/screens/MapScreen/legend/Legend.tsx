@@ -1,3 +1,4 @@
+import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {useTranslation} from 'react-i18next';
@@ -9,7 +10,6 @@ import {SkeletonList} from '@/components/SkeletonList';
 import {color} from '@/constants/color';
 import {SCREEN_PADDING, radius} from '@/constants/layout';
 import {useIsOnline} from '@/hooks/useIsOnline';
-import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 
 import {LegendImage} from './LegendImage';
 import {useLegendImages} from './useLegendImages';

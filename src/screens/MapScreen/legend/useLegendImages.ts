@@ -1,7 +1,6 @@
+import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 import {useQueries} from '@tanstack/react-query';
 import {Image, type ImageSize} from 'react-native';
-
-import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 
 /** React Native's image loader has no timeout on Android. */
 const TIMEOUT_MS = 10_000;

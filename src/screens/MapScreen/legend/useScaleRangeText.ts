@@ -1,9 +1,9 @@
+import {getScaleDenominator} from '@okolica/core/wms/scaleDenominator';
+import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 import {useTranslation} from 'react-i18next';
 
 import {useFormatters} from '@/hooks/useFormatters';
 import {MAP_MAX_ZOOM, MAP_MIN_ZOOM} from '@/platform/MapView';
-import {getScaleDenominator} from '@okolica/core/wms/scaleDenominator';
-import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 
 /** Leaves out a limit that lies beyond the map's own zoom range. */
 export function useScaleRangeText({

@@ -1,7 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 
 import {createFakeDevice} from '@test/fakes/createFakeDevice';
-import {getShape} from '@test/mapQueries';
+import {getShape} from '@test/map/mapQueries';
 import {renderApp} from '@test/renderApp';
 
 async function pressLocate(promptAnswer = 'precise') {

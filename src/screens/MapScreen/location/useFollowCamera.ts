@@ -1,3 +1,4 @@
+import {expandBounds} from '@okolica/core/geo/bounds';
 import {useAtomValue, useStore} from 'jotai';
 import {useEffect} from 'react';
 
@@ -8,7 +9,6 @@ import {
 } from '@/atoms/mapAtoms';
 import type {LocationFix} from '@/platform/Geolocation';
 import type {CameraTarget} from '@/platform/MapView';
-import {expandBounds} from '@okolica/core/geo/bounds';
 
 const STREET_ZOOM = 16;
 

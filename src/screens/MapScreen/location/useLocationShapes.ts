@@ -1,3 +1,5 @@
+import {toPosition} from '@okolica/core/geo/geometry';
+import {getMetersPerPixel} from '@okolica/core/geo/mapScale';
 import {useIsFocused} from '@react-navigation/native';
 import {useMemo} from 'react';
 
@@ -10,8 +12,6 @@ import {
   type ShapeLayer,
   type ShapeSource,
 } from '@/platform/MapView';
-import {toPosition} from '@okolica/core/geo/geometry';
-import {getMetersPerPixel} from '@okolica/core/geo/mapScale';
 
 const LAYERS: ShapeLayer[] = [
   {

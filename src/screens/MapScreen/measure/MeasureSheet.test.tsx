@@ -1,11 +1,11 @@
 import {act, screen} from '@testing-library/react-native';
 
 import {createLayerChoices} from '@/services/layers/createLayerChoices';
-import {buildPlace, storePlaces} from '@test/builders/buildPlace';
-import {buildWmsLayer} from '@test/builders/buildWmsLayer';
+import {buildPlace, storePlaces} from '@test/builders/places';
+import {buildWmsLayer} from '@test/builders/wmsLayers';
 import {AREA_CASES, LENGTH_CASES} from '@test/cases/geodesyCases';
 import {createFakeDevice} from '@test/fakes/createFakeDevice';
-import {getShapeFeatures, tapMap, tapPlaceMarker} from '@test/mapQueries';
+import {getShapeFeatures, tapMap, tapPlaceMarker} from '@test/map/mapQueries';
 import {renderApp} from '@test/renderApp';
 
 const [START, ONE_KM_NORTH] = LENGTH_CASES[0].vertices;
@@ -143,4 +143,14 @@ it('saves the measured geometry as a place', async () => {
   await user.press(screen.getByRole('button', {name: 'Save place'}));
 
   expect(getShapeFeatures(map, 'place-geometries')).toMatchObject([{geometry}]);
+});
+
+it('stops following the location', async () => {
+  const {device, map, user} = await renderApp();
+  await user.press(screen.getByRole('button', {name: 'Show my location'}));
+  await user.press(screen.getByRole('button', {name: 'Measure'}));
+
+  await act(async () => device.geolocation.emitFix());
+
+  expect(map.getProps().camera).toBeNull();
 });

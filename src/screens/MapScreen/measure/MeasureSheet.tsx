@@ -1,3 +1,4 @@
+import {MEASURE_MODES, getMarkerPoint} from '@okolica/core/measure/measurement';
 import {useAtom, useAtomValue, useSetAtom} from 'jotai';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -6,7 +7,6 @@ import {Button} from '@/components/Button';
 import {SegmentedControl} from '@/components/SegmentedControl';
 import {useMapActions} from '@/hooks/useMapActions';
 import {useStackNavigation} from '@/hooks/useStackNavigation';
-import {MEASURE_MODES, getMarkerPoint} from '@okolica/core/measure/measurement';
 
 import {MapSheet} from '../components/MapSheet';
 import {MeasureReadout} from './MeasureReadout';
@@ -19,11 +19,14 @@ import {
 export function MeasureSheet() {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
-  const {closeSheet} = useMapActions();
+  const {closeSheet, moveCamera} = useMapActions();
   const [mode, setMode] = useAtom(measureModeAtom);
   const measurement = useAtomValue(measurementAtom);
   const setVertexHistory = useSetAtom(vertexHistoryAtom);
   const canSave = measurement.status === 'complete';
+
+  // Following the location would move the map between taps.
+  useEffect(() => moveCamera(null), [moveCamera]);
 
   // A measurement lasts as long as its sheet.
   useEffect(() => () => setVertexHistory([]), [setVertexHistory]);

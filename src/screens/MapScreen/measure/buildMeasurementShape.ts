@@ -1,11 +1,11 @@
+import {type LatLon, toPosition} from '@okolica/core/geo/geometry';
+import type {Measurement} from '@okolica/core/measure/measurement';
 import type {Geometry} from 'geojson';
 
 import {color} from '@/constants/color';
 import {SHAPE_ANCHORS} from '@/map/anchors';
 import {buildGeometryLayers} from '@/map/geometryLayers';
 import type {ShapeSource} from '@/platform/MapView';
-import {type LatLon, toPosition} from '@okolica/core/geo/geometry';
-import type {Measurement} from '@okolica/core/measure/measurement';
 
 function listGeometries(
   vertices: LatLon[],

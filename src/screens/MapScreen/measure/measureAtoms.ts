@@ -1,10 +1,9 @@
-import {atom} from 'jotai';
-
 import type {LatLon} from '@okolica/core/geo/geometry';
 import {
   type MeasureMode,
   buildMeasurement,
 } from '@okolica/core/measure/measurement';
+import {atom} from 'jotai';
 
 export const measureModeAtom = atom<MeasureMode>('length');
 

@@ -1,9 +1,9 @@
+import type {LatLon} from '@okolica/core/geo/geometry';
+import {isRepeatedTap} from '@okolica/core/measure/isRepeatedTap';
 import {useStore} from 'jotai';
 
 import {viewportAtom} from '@/atoms/mapAtoms';
 import {MAP_MAX_ZOOM} from '@/platform/MapView';
-import type {LatLon} from '@okolica/core/geo/geometry';
-import {isRepeatedTap} from '@okolica/core/measure/isRepeatedTap';
 
 import {measureModeAtom, verticesAtom} from './measureAtoms';
 

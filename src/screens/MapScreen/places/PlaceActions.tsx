@@ -1,3 +1,4 @@
+import type {Place} from '@okolica/core/places/place';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
@@ -8,7 +9,6 @@ import {ActionTiles} from '@/components/ActionTiles';
 import {useSharePoint} from '@/hooks/useSharePoint';
 import {useStackNavigation} from '@/hooks/useStackNavigation';
 import {DeletePlaceSheet} from '@/modals/DeletePlaceSheet';
-import type {Place} from '@okolica/core/places/place';
 
 export function PlaceActions({place}: {place: Place}) {
   const {t} = useTranslation();

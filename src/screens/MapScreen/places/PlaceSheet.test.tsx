@@ -4,9 +4,9 @@ import {
   buildPlace,
   buildSquareGeometry,
   storePlaces,
-} from '@test/builders/buildPlace';
+} from '@test/builders/places';
 import {createFakeDevice} from '@test/fakes/createFakeDevice';
-import {getShapeFeatures, tapPlaceMarker} from '@test/mapQueries';
+import {getShapeFeatures, tapPlaceMarker} from '@test/map/mapQueries';
 import {renderApp} from '@test/renderApp';
 
 async function openPlaceSheet(place) {

@@ -22,7 +22,7 @@ export function usePlaceShapes(): ShapeSource[] {
     sheet?.type === 'place' ? sheet.placeId : undefined,
   );
   const {openSheet} = useMapActions();
-  const isMeasuring = sheet?.type === 'measure';
+  const isToolOpen = sheet?.type === 'measure' || sheet?.type === 'record';
 
   const placeShapes = useMemo(() => {
     function handleMarkerPress(properties: GeoJsonProperties) {
@@ -37,11 +37,11 @@ export function usePlaceShapes(): ShapeSource[] {
       buildPlaceGeometryShape(places.flatMap(place => place.geometry ?? [])),
       {
         ...buildPlaceMarkerShape(places),
-        // Without a handler the press reaches the map, which adds a vertex.
-        onFeaturePress: isMeasuring ? undefined : handleMarkerPress,
+        // Without a handler the press reaches the map, which passes it to the tool.
+        onFeaturePress: isToolOpen ? undefined : handleMarkerPress,
       },
     ];
-  }, [places, isMeasuring, getPlace, openSheet]);
+  }, [places, isToolOpen, getPlace, openSheet]);
 
   return useMemo(
     () =>

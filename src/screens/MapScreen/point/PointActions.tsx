@@ -1,3 +1,4 @@
+import type {LatLon} from '@okolica/core/geo/geometry';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Star from 'lucide-react-native/icons/star';
@@ -6,7 +7,6 @@ import {useTranslation} from 'react-i18next';
 import {ActionTiles} from '@/components/ActionTiles';
 import {useSharePoint} from '@/hooks/useSharePoint';
 import {useStackNavigation} from '@/hooks/useStackNavigation';
-import type {LatLon} from '@okolica/core/geo/geometry';
 
 interface PointActionsProps {
   point: LatLon;

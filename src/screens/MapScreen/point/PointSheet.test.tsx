@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {createSettingsStore} from '@/services/settings/createSettingsStore';
 import {createFakeDevice} from '@test/fakes/createFakeDevice';
-import {longPressMap} from '@test/mapQueries';
+import {longPressMap} from '@test/map/mapQueries';
 import {renderApp} from '@test/renderApp';
 
 const POINT = {lat: 52.1, lon: 21};

@@ -1,3 +1,4 @@
+import {type LatLon, isInsideArea} from '@okolica/core/geo/geometry';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import {useTranslation} from 'react-i18next';
 
@@ -5,7 +6,6 @@ import {CoordinatesRow} from '@/components/CoordinatesRow';
 import {Notice} from '@/components/Notice';
 import {useMapActions} from '@/hooks/useMapActions';
 import {usePlatform} from '@/platform/PlatformContext';
-import {type LatLon, isInsideArea} from '@okolica/core/geo/geometry';
 
 import {MapSheet} from '../components/MapSheet';
 import {SheetHeader} from '../components/SheetHeader';

@@ -1,6 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 
-import {renderRecording, replayTrack} from '@test/routeActions';
+import {renderRecording, replayTrack} from '@test/routes/renderRoutes';
 
 it('says that the signal is weak while fixes are dropped for their accuracy', async () => {
   const {device} = await renderRecording();

@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {createFakeDevice} from '@test/fakes/createFakeDevice';
 import {renderApp} from '@test/renderApp';
-import {pressButton, renderRecording} from '@test/routeActions';
+import {pressButton, renderRecording} from '@test/routes/renderRoutes';
 
 async function startWithBackgroundRecording(device) {
   const {user} = await renderApp(device);

@@ -1,7 +1,7 @@
 import {useSetAtom} from 'jotai';
 import Play from 'lucide-react-native/icons/play';
 import Satellite from 'lucide-react-native/icons/satellite';
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {isFollowingLocationAtom} from '@/atoms/mapAtoms';
@@ -29,9 +29,11 @@ export function NewRouteSheet() {
   const hasSeenWarning = useSetting('batteryWarningSeen');
   const [isWarningOpen, setIsWarningOpen] = useState(false);
   const setIsFollowing = useSetAtom(isFollowingLocationAtom);
+  const hasStartedFollowing = useRef(false);
 
   useEffect(() => {
-    if (signal.isUsable) {
+    if (signal.isUsable && !hasStartedFollowing.current) {
+      hasStartedFollowing.current = true;
       setIsFollowing(true);
     }
   }, [signal.isUsable, setIsFollowing]);

@@ -10,7 +10,7 @@ import type {Recording} from '@/services/routes/Recording';
 export function PausedNotice({recording}: {recording: Recording}) {
   const {t} = useTranslation();
   const locationProblem = useLocationProblem();
-  const [isQuestionOpen, setIsQuestionOpen] = useState(false);
+  const [isFinishSheetOpen, setIsFinishSheetOpen] = useState(false);
   const {route, interruption} = recording;
   const text = t(`routes.notice.${interruption ?? 'paused'}`);
 
@@ -33,13 +33,13 @@ export function PausedNotice({recording}: {recording: Recording}) {
         text={text}
         action={{
           label: t('routes.record.startAnother'),
-          onPress: () => setIsQuestionOpen(true),
+          onPress: () => setIsFinishSheetOpen(true),
         }}
       />
-      {isQuestionOpen && (
+      {isFinishSheetOpen && (
         <FinishActiveRouteSheet
           routeName={route.name}
-          onClose={() => setIsQuestionOpen(false)}
+          onClose={() => setIsFinishSheetOpen(false)}
         />
       )}
     </>

@@ -1,3 +1,4 @@
+import {MAX_ROUTE_POINT_COUNT} from '@okolica/core/routes/route';
 import {useIsFocused} from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import {useTranslation} from 'react-i18next';
@@ -7,7 +8,6 @@ import {useObservable} from '@/hooks/useObservable';
 import {useServices} from '@/hooks/useServices';
 import {useStackNavigation} from '@/hooks/useStackNavigation';
 import {ConfirmSheet} from '@/modals/ConfirmSheet';
-import {MAX_ROUTE_POINT_COUNT} from '@okolica/core/routes/route';
 
 /** Reports an automatic stop. It is a sheet because the stop can happen while nobody looks at the phone. */
 export function PointLimitSheet() {
@@ -15,10 +15,11 @@ export function PointLimitSheet() {
   const {formatNumber} = useFormatters();
   const navigation = useStackNavigation();
   const isFocused = useIsFocused();
-  const {autoStoppedRouteId} = useServices().routes.recorder;
+  const {recorder, store} = useServices().routes;
+  const {autoStoppedRouteId} = recorder;
   const routeId = useObservable(autoStoppedRouteId);
 
-  if (!routeId || !isFocused) {
+  if (!routeId || !isFocused || !store.getRecord(routeId)) {
     return null;
   }
   return (

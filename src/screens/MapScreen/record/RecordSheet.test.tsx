@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
-import {buildStraightTrack, storeRoutes} from '@test/builders/storeRoutes';
+import {buildStraightTrack, storeRoutes} from '@test/builders/routes';
 import {createFakeDevice} from '@test/fakes/createFakeDevice';
 import {advanceTime, renderApp} from '@test/renderApp';
 import {
@@ -8,7 +8,7 @@ import {
   pressButton,
   renderRecording,
   replayTrack,
-} from '@test/routeActions';
+} from '@test/routes/renderRoutes';
 
 it('acceptance 7: a recorded walk appears in My Routes with distance and duration', async () => {
   const {device} = await renderRecording();

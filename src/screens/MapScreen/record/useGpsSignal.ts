@@ -1,7 +1,8 @@
+import {MAX_POINT_ACCURACY_M} from '@okolica/core/routes/route';
+
 import {useFormatters} from '@/hooks/useFormatters';
 import {useObservable} from '@/hooks/useObservable';
 import {useServices} from '@/hooks/useServices';
-import {MAX_POINT_ACCURACY_M} from '@okolica/core/routes/route';
 
 /** The latest fix, judged by the recorder's accuracy filter. Without a fix the signal is neither usable nor weak. */
 export function useGpsSignal() {

@@ -3,7 +3,7 @@ import {useEffect} from 'react';
 
 import {isFollowingLocationAtom} from '@/atoms/mapAtoms';
 import {useMapActions} from '@/hooks/useMapActions';
-import {getTrackCameraTarget} from '@/map/routeShapes';
+import {getTrackTarget} from '@/map/routeShapes';
 import type {Recording} from '@/services/routes/Recording';
 
 /** Follows the location while recording, and shows the whole track during a pause. */
@@ -19,7 +19,7 @@ export function useRecordingCamera({route, chunks}: Recording): void {
 
   useEffect(() => {
     if (isPaused && hasPoints) {
-      moveCamera(getTrackCameraTarget(chunks.flat()));
+      moveCamera(getTrackTarget(chunks.flat()));
     }
   }, [chunks, hasPoints, isPaused, moveCamera]);
 }

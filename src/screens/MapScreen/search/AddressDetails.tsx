@@ -1,7 +1,7 @@
+import type {SearchItem} from '@okolica/core/search/searchItem';
 import {useTranslation} from 'react-i18next';
 
 import {DetailRow} from '@/components/DetailRow';
-import type {SearchItem} from '@okolica/core/search/searchItem';
 
 import {PlotLinkRow} from './PlotLinkRow';
 

@@ -1,11 +1,11 @@
+import {getAreaM2} from '@okolica/core/geo/area';
+import {parsePlotId} from '@okolica/core/search/plotId';
+import type {SearchItem} from '@okolica/core/search/searchItem';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {DetailRow} from '@/components/DetailRow';
 import {useFormatters} from '@/hooks/useFormatters';
-import {getAreaM2} from '@okolica/core/geo/area';
-import {parsePlotId} from '@okolica/core/search/plotId';
-import type {SearchItem} from '@okolica/core/search/searchItem';
 
 export function PlotDetails({item: {id, polygon}}: {item: SearchItem}) {
   const {t} = useTranslation();

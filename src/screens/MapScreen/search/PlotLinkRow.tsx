@@ -1,3 +1,4 @@
+import {parsePlotId} from '@okolica/core/search/plotId';
 import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
@@ -6,7 +7,6 @@ import {useMapActions} from '@/hooks/useMapActions';
 import {useServices} from '@/hooks/useServices';
 import {useToast} from '@/hooks/useToast';
 import {getSearchItemTarget} from '@/map/getSearchItemTarget';
-import {parsePlotId} from '@okolica/core/search/plotId';
 
 /** Opens the sheet of the plot that contains an address. */
 export function PlotLinkRow({plotId}: {plotId: string}) {

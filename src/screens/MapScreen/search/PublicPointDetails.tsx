@@ -1,8 +1,8 @@
+import type {SearchItem} from '@okolica/core/search/searchItem';
 import {useTranslation} from 'react-i18next';
 
 import {DetailRow} from '@/components/DetailRow';
 import {useOpenUrl} from '@/hooks/useOpenUrl';
-import type {SearchItem} from '@okolica/core/search/searchItem';
 
 import {getPhoneLinks, getWebsiteLink} from './contactLinks';
 

@@ -5,7 +5,7 @@ import {
   buildPlot,
   buildPublicPoint,
 } from '@test/builders/searchItems';
-import {enterQuery, renderSearch} from '@test/renderSearch';
+import {enterQuery, renderSearch} from '@test/search/renderSearch';
 
 const PLOT = buildPlot('149901_1.0007.AR_2.15/1');
 const ITEMS = [

@@ -1,9 +1,10 @@
+import type {SearchItem} from '@okolica/core/search/searchItem';
+
 import {Badge} from '@/components/Badge';
 import {CoordinatesRow} from '@/components/CoordinatesRow';
 import {Column} from '@/components/Stack';
 import {useMapActions} from '@/hooks/useMapActions';
 import {useSearchItemDisplay} from '@/hooks/useSearchItemDisplay';
-import type {SearchItem} from '@okolica/core/search/searchItem';
 
 import {MapSheet} from '../components/MapSheet';
 import {SheetHeader} from '../components/SheetHeader';

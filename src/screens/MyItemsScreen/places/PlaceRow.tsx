@@ -1,3 +1,4 @@
+import type {Place} from '@okolica/core/places/place';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
@@ -13,7 +14,6 @@ import {useDescribeGeometry} from '@/hooks/useDescribeGeometry';
 import {useFormatters} from '@/hooks/useFormatters';
 import {useMapActions} from '@/hooks/useMapActions';
 import {getPlaceTarget} from '@/map/placeShapes';
-import type {Place} from '@okolica/core/places/place';
 
 import {PlaceRowActions} from './PlaceRowActions';
 

@@ -1,3 +1,4 @@
+import type {Place} from '@okolica/core/places/place';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
@@ -7,7 +8,6 @@ import {IconButton} from '@/components/IconButton';
 import {Row} from '@/components/Stack';
 import {useSharePoint} from '@/hooks/useSharePoint';
 import {useStackNavigation} from '@/hooks/useStackNavigation';
-import type {Place} from '@okolica/core/places/place';
 
 interface PlaceRowActionsProps {
   place: Place;

@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
-import {buildPlace, storePlaces} from '@test/builders/buildPlace';
+import {buildPlace, storePlaces} from '@test/builders/places';
 import {createFakeDevice} from '@test/fakes/createFakeDevice';
-import {getShapeFeatures, tapMap} from '@test/mapQueries';
+import {getShapeFeatures, tapMap} from '@test/map/mapQueries';
 import {renderApp} from '@test/renderApp';
 
 async function openMyPlaces(places, device = createFakeDevice()) {

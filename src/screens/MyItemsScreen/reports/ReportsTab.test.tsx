@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {buildReport, buildReportId, storeReports} from '@test/builders/reports';
 import {createFakeDevice} from '@test/fakes/createFakeDevice';
-import {enterDescription, renderMyReports} from '@test/renderReports';
+import {enterDescription, renderMyReports} from '@test/reports/renderReports';
 
 function renderList(...reports) {
   return renderMyReports(storeReports(createFakeDevice(), reports));
@@ -39,7 +39,7 @@ it('says when the next attempt is', async () => {
 
   expect(
     screen.getByText(
-      'The municipal server is not responding. Attempt 2 of 5 at 14:20.',
+      'The municipality’s server is not responding. Attempt 2 of 5 at 14:20.',
     ),
   ).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import type {Route} from '@okolica/core/routes/route';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import styled from 'styled-components/native';
 
@@ -10,7 +11,6 @@ import {useFormatters} from '@/hooks/useFormatters';
 import {useMapActions} from '@/hooks/useMapActions';
 import {useStackNavigation} from '@/hooks/useStackNavigation';
 import {formatDuration} from '@/utils/formatDuration';
-import type {Route} from '@okolica/core/routes/route';
 
 import {TrackThumbnail} from './TrackThumbnail';
 

@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
-import {buildStraightTrack} from '@test/builders/storeRoutes';
+import {buildStraightTrack} from '@test/builders/routes';
 import {createFakeDevice} from '@test/fakes/createFakeDevice';
-import {pressButton, renderMyRoutes} from '@test/routeActions';
+import {pressButton, renderMyRoutes} from '@test/routes/renderRoutes';
 
 it('starts empty', async () => {
   await renderMyRoutes([]);

@@ -1,4 +1,3 @@
-import {FlashList, type ListRenderItem} from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import RouteIcon from 'lucide-react-native/icons/route';
 import {useMemo, useState} from 'react';
@@ -6,25 +5,16 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/Button';
 import {EmptyState} from '@/components/EmptyState';
-import {ScreenBody} from '@/components/ScreenBody';
 import {ScreenFooter} from '@/components/ScreenFooter';
-import {UnreadableRecordsNotice} from '@/components/UnreadableRecordsNotice';
-import {SCREEN_PADDING} from '@/constants/layout';
 import {useMapActions} from '@/hooks/useMapActions';
 import {useObservable} from '@/hooks/useObservable';
 import {useRecording} from '@/hooks/useRecording';
 import {useServices} from '@/hooks/useServices';
 import {FinishActiveRouteSheet} from '@/modals/FinishActiveRouteSheet';
 import {listRoutes} from '@/services/routes/listRoutes';
-import type {Route} from '@okolica/core/routes/route';
 
+import {RecordList} from '../components/RecordList';
 import {RouteRow} from './RouteRow';
-
-const CONTENT_STYLE = {paddingHorizontal: SCREEN_PADDING};
-
-const renderRoute: ListRenderItem<Route> = ({item}) => (
-  <RouteRow route={item} />
-);
 
 export function RoutesTab() {
   const {t} = useTranslation();
@@ -36,8 +26,7 @@ export function RoutesTab() {
     () => listRoutes(storedRoutes, recording),
     [storedRoutes, recording],
   );
-  const [isQuestionOpen, setIsQuestionOpen] = useState(false);
-  const notice = <UnreadableRecordsNotice count={store.unreadableCount} />;
+  const [isFinishSheetOpen, setIsFinishSheetOpen] = useState(false);
 
   function openRecordSheet() {
     showOnMap({type: 'record'});
@@ -45,36 +34,32 @@ export function RoutesTab() {
 
   return (
     <>
-      {routes.length > 0 ? (
-        <FlashList
-          data={routes}
-          keyExtractor={route => route.id}
-          renderItem={renderRoute}
-          ListHeaderComponent={notice}
-          contentContainerStyle={CONTENT_STYLE}
-        />
-      ) : (
-        <ScreenBody>
-          {notice}
+      <RecordList
+        records={routes}
+        unreadableCount={store.unreadableCount}
+        emptyState={
           <EmptyState
             icon={RouteIcon}
             title={t('routes.list.emptyTitle')}
             description={t('routes.list.emptyDescription')}
           />
-        </ScreenBody>
-      )}
+        }
+        renderRecord={route => <RouteRow route={route} />}
+      />
       <ScreenFooter>
         <Button
           icon={Plus}
           label={t('routes.list.record')}
-          onPress={recording ? () => setIsQuestionOpen(true) : openRecordSheet}
+          onPress={
+            recording ? () => setIsFinishSheetOpen(true) : openRecordSheet
+          }
         />
       </ScreenFooter>
-      {isQuestionOpen && recording && (
+      {isFinishSheetOpen && recording && (
         <FinishActiveRouteSheet
           routeName={recording.route.name}
           onFinished={openRecordSheet}
-          onClose={() => setIsQuestionOpen(false)}
+          onClose={() => setIsFinishSheetOpen(false)}
         />
       )}
     </>

@@ -1,10 +1,10 @@
+import {THUMBNAIL_SIZE} from '@okolica/core/routes/thumbnail';
 import RouteIcon from 'lucide-react-native/icons/route';
 import Svg, {Path} from 'react-native-svg';
 import styled from 'styled-components/native';
 
 import {color} from '@/constants/color';
 import {radius} from '@/constants/layout';
-import {THUMBNAIL_SIZE} from '@okolica/core/routes/thumbnail';
 
 const TILE_SIZE = 64;
 const MARGIN = 22;

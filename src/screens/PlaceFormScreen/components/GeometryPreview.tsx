@@ -1,3 +1,4 @@
+import type {MeasuredGeometry} from '@okolica/core/measure/measurement';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -5,7 +6,6 @@ import {BaseMap} from '@/components/BaseMap';
 import {InlineMapFrame} from '@/components/InlineMapFrame';
 import {MapAttributionCorner} from '@/components/MapAttributionCorner';
 import {buildPlaceGeometryShape, getGeometryTarget} from '@/map/placeShapes';
-import type {MeasuredGeometry} from '@okolica/core/measure/measurement';
 
 const CAMERA_PADDING = {top: 16, right: 16, bottom: 16, left: 16};
 

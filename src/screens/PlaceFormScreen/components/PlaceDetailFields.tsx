@@ -1,15 +1,15 @@
-import {type Control, useController, useFormState} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
-
-import {OptionGroup} from '@/components/OptionGroup';
-import {TextField} from '@/components/TextField';
-import {PLACE_ICONS} from '@/constants/placeIcons';
 import {
   MAX_PLACE_NAME_LENGTH,
   MAX_PLACE_NOTE_LENGTH,
   PLACE_CATEGORIES,
   type PlaceInput,
 } from '@okolica/core/places/place';
+import {type Control, useController, useFormState} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import {OptionGroup} from '@/components/OptionGroup';
+import {TextField} from '@/components/TextField';
+import {PLACE_ICONS} from '@/constants/placeIcons';
 
 import {RatingField} from './RatingField';
 

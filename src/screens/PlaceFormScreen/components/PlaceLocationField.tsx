@@ -1,17 +1,17 @@
+import type {LatLon} from '@okolica/core/geo/geometry';
+import type {PlaceInput} from '@okolica/core/places/place';
 import {type Control, useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {FormField} from '@/components/FormField';
-import {LocationField} from '@/components/LocationField';
+import {LocationField, type PointSource} from '@/components/LocationField';
 import {MeasurementRows} from '@/components/MeasurementRows';
-import type {LatLon} from '@okolica/core/geo/geometry';
-import type {PlaceInput} from '@okolica/core/places/place';
 
 import {GeometryPreview} from './GeometryPreview';
 
 interface PlaceLocationFieldProps {
   control: Control<PlaceInput>;
-  onChange: (point: LatLon) => void;
+  onChange: (point: LatLon, source: PointSource) => void;
 }
 
 /** A movable pin, or the measurement that fixes the location. */

@@ -1,3 +1,4 @@
+import {PLACE_RATINGS} from '@okolica/core/places/place';
 import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
@@ -8,7 +9,6 @@ import {RatingStar} from '@/components/RatingStars';
 import {Row} from '@/components/Stack';
 import {Touchable} from '@/components/Touchable';
 import {MIN_TOUCH_SIZE} from '@/constants/layout';
-import {PLACE_RATINGS} from '@okolica/core/places/place';
 
 interface RatingFieldProps {
   value: number | null;

@@ -1,9 +1,16 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import type {LatLon} from '@okolica/core/geo/geometry';
+import {
+  type Place,
+  type PlaceInput,
+  placeInputSchema,
+} from '@okolica/core/places/place';
 import {useState} from 'react';
 import {type DefaultValues, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
 
+import type {PointSource} from '@/components/LocationField';
 import {useMapActions} from '@/hooks/useMapActions';
 import {useServices} from '@/hooks/useServices';
 import {useStackNavigation} from '@/hooks/useStackNavigation';
@@ -11,12 +18,6 @@ import {useStorageWrite} from '@/hooks/useStorageWrite';
 import {useToast} from '@/hooks/useToast';
 import {getPlaceTarget} from '@/map/placeShapes';
 import type {StackParamList} from '@/navigation/routeParams';
-import type {LatLon} from '@okolica/core/geo/geometry';
-import {
-  type Place,
-  type PlaceInput,
-  placeInputSchema,
-} from '@okolica/core/places/place';
 
 import {useExitGuard} from './useExitGuard';
 
@@ -41,7 +42,7 @@ export function usePlaceForm(params: PlaceFormParams) {
   const navigation = useStackNavigation();
   const {places} = useServices();
   const {showOnMap} = useMapActions();
-  const writeStorage = useStorageWrite();
+  const runStorageWrite = useStorageWrite();
   const showToast = useToast();
   // One id for the life of the form, so that a double tap on Save creates one place.
   const [placeId] = useState(() => params.placeId ?? createUuid());
@@ -52,9 +53,12 @@ export function usePlaceForm(params: PlaceFormParams) {
   });
   const exitGuard = useExitGuard(form.formState.isDirty);
 
-  function changeLocation(point: LatLon) {
-    if (form.getValues('location')) {
-      form.setValue('location', point, {shouldDirty: true});
+  function changeLocation(point: LatLon, source: PointSource) {
+    if (source === 'pin' || form.getValues('location')) {
+      form.setValue('location', point, {
+        shouldDirty: true,
+        shouldValidate: true,
+      });
     } else {
       // GPS fills an empty location without the user, so that does not count as a change.
       form.resetField('location', {defaultValue: point});
@@ -62,7 +66,7 @@ export function usePlaceForm(params: PlaceFormParams) {
   }
 
   function saveAndExit(input: PlaceInput) {
-    if (!writeStorage(() => places.savePlace(placeId, input))) {
+    if (!runStorageWrite(() => places.savePlace(placeId, input))) {
       return;
     }
     showToast(t('places.saved'));

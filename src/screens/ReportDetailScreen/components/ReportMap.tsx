@@ -1,3 +1,4 @@
+import type {LatLon} from '@okolica/core/geo/geometry';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -5,7 +6,6 @@ import {BaseMap} from '@/components/BaseMap';
 import {InlineMapFrame, PIN_CAMERA_PADDING} from '@/components/InlineMapFrame';
 import {MapAttributionCorner} from '@/components/MapAttributionCorner';
 import {Pin} from '@/components/Pin';
-import type {LatLon} from '@okolica/core/geo/geometry';
 
 export const REPORT_ZOOM = 16;
 

@@ -1,9 +1,9 @@
+import {reportCategorySchema} from '@okolica/core/reports/reportInput';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {OptionGroup} from '@/components/OptionGroup';
 import {REPORT_CATEGORY_ICONS} from '@/components/reports/categoryIcons';
-import {reportCategorySchema} from '@okolica/core/reports/reportInput';
 
 import type {ReportForm} from '../hooks/useReportForm';
 

@@ -1,11 +1,11 @@
-import {useController} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
-
-import {TextField} from '@/components/TextField';
 import {
   DESCRIPTION_LENGTH,
   normalizeDescription,
 } from '@okolica/core/reports/reportInput';
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import {TextField} from '@/components/TextField';
 
 import type {ReportForm} from '../hooks/useReportForm';
 

@@ -1,4 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import type {LatLon} from '@okolica/core/geo/geometry';
+import {reportInputSchema} from '@okolica/core/reports/reportInput';
 import {type UseFormReturn, useForm} from 'react-hook-form';
 
 import {
@@ -7,8 +9,6 @@ import {
   type ReportContent,
   reportContentSchema,
 } from '@/services/reports/report';
-import type {LatLon} from '@okolica/core/geo/geometry';
-import {reportInputSchema} from '@okolica/core/reports/reportInput';
 
 const formSchema = reportContentSchema.pipe(
   reportContentSchema.extend(reportInputSchema.shape),

@@ -1,3 +1,5 @@
+import {MIN_KML_POINT_COUNT} from '@okolica/core/routes/kml';
+import type {Route, RoutePoint} from '@okolica/core/routes/route';
 import Share2 from 'lucide-react-native/icons/share-2';
 import {useTranslation} from 'react-i18next';
 
@@ -7,8 +9,6 @@ import {ScreenFooter} from '@/components/ScreenFooter';
 import {useToast} from '@/hooks/useToast';
 import {usePlatform} from '@/platform/PlatformContext';
 import {createKmlFile} from '@/services/routes/createKmlFile';
-import {MIN_KML_POINT_COUNT} from '@okolica/core/routes/kml';
-import type {Route, RoutePoint} from '@okolica/core/routes/route';
 
 interface ExportFooterProps {
   route: Route;

@@ -1,6 +1,12 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import {
+  MAX_ROUTE_NAME_LENGTH,
+  type Route,
+  routeSchema,
+} from '@okolica/core/routes/route';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 
 import {AppText} from '@/components/AppText';
 import {Button} from '@/components/Button';
@@ -9,11 +15,6 @@ import {TextField} from '@/components/TextField';
 import {useServices} from '@/hooks/useServices';
 import {useToast} from '@/hooks/useToast';
 import {ModalSheet} from '@/modals/ModalSheet';
-import {
-  MAX_ROUTE_NAME_LENGTH,
-  type Route,
-  routeSchema,
-} from '@okolica/core/routes/route';
 
 const formSchema = routeSchema.pick({name: true});
 
@@ -49,7 +50,8 @@ export function RenameRouteSheet({route, onClose}: RenameRouteSheetProps) {
   return (
     <ModalSheet
       label={t('routes.rename.title')}
-      onClose={onClose}
+      // A tap beside the sheet must not discard a typed name.
+      onClose={fieldState.isDirty ? () => Keyboard.dismiss() : onClose}
       footer={
         <ButtonRow>
           <Button

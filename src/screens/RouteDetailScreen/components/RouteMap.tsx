@@ -1,3 +1,4 @@
+import type {RoutePoint} from '@okolica/core/routes/route';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
@@ -9,9 +10,8 @@ import {radius} from '@/constants/layout';
 import {
   buildEndpointSource,
   buildTrackSource,
-  getTrackCameraTarget,
+  getTrackTarget,
 } from '@/map/routeShapes';
-import type {RoutePoint} from '@okolica/core/routes/route';
 
 const CAMERA_PADDING = {top: 28, right: 32, bottom: 44, left: 32};
 
@@ -19,7 +19,7 @@ const CAMERA_PADDING = {top: 28, right: 32, bottom: 44, left: 32};
 export function RouteMap({points}: {points: RoutePoint[]}) {
   const {t} = useTranslation();
   const [camera, setCamera] = useState(() => ({
-    target: getTrackCameraTarget(points),
+    target: getTrackTarget(points),
     padding: CAMERA_PADDING,
   }));
   const shapes = useMemo(

@@ -1,3 +1,4 @@
+import type {Route} from '@okolica/core/routes/route';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {useTranslation} from 'react-i18next';
 
@@ -7,7 +8,6 @@ import {Column, Row} from '@/components/Stack';
 import {StatisticsRow} from '@/components/StatisticsRow';
 import {useFormatters} from '@/hooks/useFormatters';
 import {formatDuration} from '@/utils/formatDuration';
-import type {Route} from '@okolica/core/routes/route';
 
 const KMH_PER_MPS = 3.6;
 

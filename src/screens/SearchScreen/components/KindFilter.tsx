@@ -1,10 +1,10 @@
+import type {SearchKind} from '@okolica/core/search/searchItem';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import styled from 'styled-components/native';
 
 import {SegmentedControl} from '@/components/SegmentedControl';
 import {SCREEN_PADDING} from '@/constants/layout';
-import type {SearchKind} from '@okolica/core/search/searchItem';
 
 const FILTERS = ['all', 'poi', 'plot', 'address'] as const;
 /** The window width in which the four full labels fit at the default text size. */

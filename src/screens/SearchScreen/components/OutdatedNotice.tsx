@@ -10,16 +10,16 @@ import {useServices} from '@/hooks/useServices';
 export function OutdatedNotice() {
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
-  const indexCopy = useObservable(useServices().search.indexCopy);
+  const indexManifest = useObservable(useServices().search.indexManifest);
 
   return (
-    indexCopy && (
+    indexManifest && (
       <Container>
         <Notice
           tone="warning"
           icon={CloudOff}
           text={t('search.outdated', {
-            date: formatDate(indexCopy.downloadedAt),
+            date: formatDate(indexManifest.downloadedAt),
           })}
         />
       </Container>

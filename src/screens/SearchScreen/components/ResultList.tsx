@@ -1,14 +1,14 @@
+import {MAX_RESULT_COUNT} from '@okolica/core/search/rankItems';
+import type {SearchItem} from '@okolica/core/search/searchItem';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {type ReactElement, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import styled from 'styled-components/native';
 
-import type {SearchQuery} from '@/api/searchApi';
+import type {SearchQuery} from '@/api/fetchSearchResults';
 import {AppText} from '@/components/AppText';
 import {SCREEN_PADDING} from '@/constants/layout';
-import {MAX_RESULT_COUNT} from '@okolica/core/search/rankItems';
-import type {SearchItem} from '@okolica/core/search/searchItem';
 
 import {ResultRow} from './ResultRow';
 

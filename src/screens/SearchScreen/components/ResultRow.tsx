@@ -1,3 +1,6 @@
+import {highlightMatches} from '@okolica/core/search/highlightMatches';
+import {parsePlotId} from '@okolica/core/search/plotId';
+import type {SearchItem} from '@okolica/core/search/searchItem';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 
@@ -5,9 +8,6 @@ import {IconTile} from '@/components/IconTile';
 import {ListRow} from '@/components/ListRow';
 import {font} from '@/constants/typography';
 import {useSearchItemDisplay} from '@/hooks/useSearchItemDisplay';
-import {highlightMatches} from '@okolica/core/search/highlightMatches';
-import {parsePlotId} from '@okolica/core/search/plotId';
-import type {SearchItem} from '@okolica/core/search/searchItem';
 
 interface ResultRowProps {
   item: SearchItem;

@@ -1,11 +1,11 @@
+import type {SearchItem} from '@okolica/core/search/searchItem';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {useTranslation} from 'react-i18next';
 
-import type {SearchQuery} from '@/api/searchApi';
+import type {SearchQuery} from '@/api/fetchSearchResults';
 import {EmptyState} from '@/components/EmptyState';
 import {ScreenBody} from '@/components/ScreenBody';
 import {SkeletonList} from '@/components/SkeletonList';
-import type {SearchItem} from '@okolica/core/search/searchItem';
 
 import {useSearchResults} from '../hooks/useSearchResults';
 import {OutdatedNotice} from './OutdatedNotice';
@@ -24,9 +24,10 @@ export function SearchResults({
   onClearFilter,
 }: SearchResultsProps) {
   const {t} = useTranslation();
-  const {data, isError, refetch} = useSearchResults(query);
+  const {data, isError, isPlaceholderData, refetch} = useSearchResults(query);
 
-  if (!data) {
+  // An earlier query's "Nothing found" would read as the answer to this one.
+  if (!data || (isPlaceholderData && data.items.length === 0)) {
     return (
       <ScreenBody>
         {isError ? (

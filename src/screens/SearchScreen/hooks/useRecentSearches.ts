@@ -1,21 +1,22 @@
+import {foldText} from '@okolica/core/text/foldText';
+
 import {useServices} from '@/hooks/useServices';
 import {useSetting} from '@/hooks/useSetting';
 import {useStorageWrite} from '@/hooks/useStorageWrite';
-import {foldText} from '@okolica/core/text/foldText';
 
 const MAX_RECENT_SEARCH_COUNT = 10;
 
 export function useRecentSearches() {
   const {settings} = useServices();
   const recentSearches = useSetting('recentSearches');
-  const runWrite = useStorageWrite();
+  const runStorageWrite = useStorageWrite();
 
   function getOtherSearches(text: string): string[] {
     return recentSearches.filter(other => foldText(other) !== foldText(text));
   }
 
   function saveSearches(searches: string[]): void {
-    runWrite(() =>
+    runStorageWrite(() =>
       settings.update({
         recentSearches: searches.slice(0, MAX_RECENT_SEARCH_COUNT),
       }),

@@ -1,7 +1,7 @@
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
 
-import type {SearchQuery} from '@/api/searchApi';
+import type {SearchQuery} from '@/api/fetchSearchResults';
 import {useIsOnline} from '@/hooks/useIsOnline';
 import {useObservable} from '@/hooks/useObservable';
 import {useServices} from '@/hooks/useServices';
@@ -21,12 +21,12 @@ function useDebouncedText(text: string): string {
 export function useSearchResults({text, kind}: SearchQuery) {
   const {search} = useServices();
   const isOnline = useIsOnline();
-  const indexCopy = useObservable(search.indexCopy);
+  const indexManifest = useObservable(search.indexManifest);
   const debouncedText = useDebouncedText(text);
   const query = {text: isOnline ? debouncedText : text, kind};
 
   return useQuery({
-    queryKey: ['search', query, isOnline, indexCopy?.generation],
+    queryKey: ['search', query, isOnline, indexManifest?.generation],
     queryFn: async ({signal}) => ({
       ...(await search.findItems(query, signal)),
       query,

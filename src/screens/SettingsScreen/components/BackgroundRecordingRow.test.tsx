@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {renderApp} from '@test/renderApp';
-import {pressButton} from '@test/routeActions';
+import {pressButton} from '@test/routes/renderRoutes';
 
 function getToggle() {
   return screen.getByRole('switch', {name: 'Background recording'});

@@ -1,14 +1,14 @@
 import {act, screen} from '@testing-library/react-native';
 
 import {createLayerChoices} from '@/services/layers/createLayerChoices';
-import {buildPlace, storePlaces} from '@test/builders/buildPlace';
-import {buildWmsLayer} from '@test/builders/buildWmsLayer';
+import {buildPlace, storePlaces} from '@test/builders/places';
 import {buildReport, storeReports} from '@test/builders/reports';
+import {storeFinishedRoutes} from '@test/builders/routes';
 import {buildAddress} from '@test/builders/searchItems';
-import {storeFinishedRoutes} from '@test/builders/storeRoutes';
+import {buildWmsLayer} from '@test/builders/wmsLayers';
 import {createFakeDevice} from '@test/fakes/createFakeDevice';
-import {publishSearchItems} from '@test/fakes/publishSearchItems';
 import {advanceTime, renderApp} from '@test/renderApp';
+import {publishSearchItems} from '@test/search/publishSearchItems';
 
 /** Goes offline once the caches are filled, so that nothing fills them again. */
 async function openSettingsWithCaches(device = createFakeDevice()) {

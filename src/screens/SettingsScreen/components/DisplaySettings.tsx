@@ -1,3 +1,5 @@
+import {COORDINATE_FORMATS} from '@okolica/core/coordinates/coordinatePair';
+import type {Language} from '@okolica/core/language';
 import {useTranslation} from 'react-i18next';
 
 import {FormField} from '@/components/FormField';
@@ -6,8 +8,6 @@ import {useObservable} from '@/hooks/useObservable';
 import {useServices} from '@/hooks/useServices';
 import {useStorageWrite} from '@/hooks/useStorageWrite';
 import type {Settings} from '@/services/settings/createSettingsStore';
-import {COORDINATE_FORMATS} from '@okolica/core/coordinates/coordinatePair';
-import type {Language} from '@okolica/core/language';
 
 /** Not translated, so that a user finds their language whichever one is active. */
 const LANGUAGE_OPTIONS: {value: Language; label: string}[] = [
@@ -19,10 +19,10 @@ export function DisplaySettings() {
   const {t} = useTranslation();
   const {settings} = useServices();
   const {language, coordFormat} = useObservable(settings);
-  const writeStorage = useStorageWrite();
+  const runStorageWrite = useStorageWrite();
 
   function updateSettings(changes: Partial<Settings>) {
-    writeStorage(() => settings.update(changes));
+    runStorageWrite(() => settings.update(changes));
   }
 
   return (

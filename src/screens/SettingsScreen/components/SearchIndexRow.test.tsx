@@ -2,8 +2,8 @@ import {screen} from '@testing-library/react-native';
 
 import {buildAddress} from '@test/builders/searchItems';
 import {createFakeDevice} from '@test/fakes/createFakeDevice';
-import {publishSearchItems} from '@test/fakes/publishSearchItems';
 import {advanceTime, renderApp} from '@test/renderApp';
+import {publishSearchItems} from '@test/search/publishSearchItems';
 
 const ITEMS = [buildAddress('Polna 1'), buildAddress('Polna 2')];
 

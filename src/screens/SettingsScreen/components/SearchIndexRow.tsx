@@ -21,7 +21,7 @@ export function SearchIndexRow() {
   const {formatBytes, formatDate} = useFormatters();
   const {search} = useServices();
   const isOnline = useIsOnline();
-  const copy = useObservable(search.indexCopy);
+  const copy = useObservable(search.indexManifest);
   const update = useObservable(search.indexUpdate);
   const isBusy = ['checking', 'downloading'].includes(update.status);
   const hasFailed = ['failed', 'storageFull'].includes(update.status);

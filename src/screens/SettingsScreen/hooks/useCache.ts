@@ -8,7 +8,7 @@ import {usePlatform} from '@/platform/PlatformContext';
 export function useCache() {
   const {cacheStorage, tileCache} = usePlatform();
   const {layers, search} = useServices();
-  const indexBytes = useObservable(search.indexCopy)?.sizeBytes ?? 0;
+  const indexBytes = useObservable(search.indexManifest)?.sizeBytes ?? 0;
   const {data: storeBytes, refetch: refreshSize} = useQuery({
     queryKey: ['cacheSize'],
     queryFn: async () =>

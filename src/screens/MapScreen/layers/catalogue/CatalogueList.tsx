@@ -1,3 +1,4 @@
+import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {useAtom, useStore} from 'jotai';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -15,7 +16,6 @@ import {AppText} from '@/components/AppText';
 import {EmptyState} from '@/components/EmptyState';
 import {SearchField} from '@/components/SearchField';
 import {SCREEN_PADDING} from '@/constants/layout';
-import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 
 import {LayerRow} from '../row/LayerRow';
 import {useListContentStyle} from '../useListContentStyle';

@@ -1,4 +1,4 @@
-import {buildWmsLayer} from '@test/builders/buildWmsLayer';
+import {buildWmsLayer} from '@test/builders/wmsLayers';
 import {AERIAL, NOISE, PLOTS, ZONING} from '@test/layers/sampleLayers';
 
 import {buildCatalogueItems, filterLayers} from './catalogueItems';

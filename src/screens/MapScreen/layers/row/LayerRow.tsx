@@ -1,3 +1,4 @@
+import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 import {useSetAtom} from 'jotai';
 import List from 'lucide-react-native/icons/list';
 import type {ReactNode} from 'react';
@@ -12,7 +13,6 @@ import {color} from '@/constants/color';
 import {SCREEN_PADDING} from '@/constants/layout';
 import {useObservableSelector} from '@/hooks/useObservable';
 import {useServices} from '@/hooks/useServices';
-import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 
 import {LayerSummary} from './LayerSummary';
 import {LayerThumbnail} from './LayerThumbnail';

@@ -1,3 +1,4 @@
+import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 
@@ -6,7 +7,6 @@ import {Badge} from '@/components/Badge';
 import {Column, Row} from '@/components/Stack';
 import {Touchable} from '@/components/Touchable';
 import type {LayerStatus} from '@/services/layers/layerStatus';
-import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 
 import {STATUS_DISPLAY} from '../statusDisplay';
 import {useApplyLayerFix} from '../useApplyLayerFix';

@@ -1,3 +1,4 @@
+import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 import Slider from '@react-native-community/slider';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -13,7 +14,6 @@ import {useObservableSelector} from '@/hooks/useObservable';
 import {useServices} from '@/hooks/useServices';
 import {useStorageWrite} from '@/hooks/useStorageWrite';
 import {getChoice} from '@/services/layers/createLayerChoices';
-import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 
 const STEP_PERCENT = 5;
 const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
@@ -28,7 +28,7 @@ interface OpacitySliderProps {
 export function OpacitySlider({layer, isLayerEnabled}: OpacitySliderProps) {
   const {t} = useTranslation();
   const {choices} = useServices().layers;
-  const writeStorage = useStorageWrite();
+  const runStorageWrite = useStorageWrite();
   const isDragging = useRef(false);
   const savedOpacity = useObservableSelector(
     choices,
@@ -42,7 +42,7 @@ export function OpacitySlider({layer, isLayerEnabled}: OpacitySliderProps) {
 
   function saveOpacity(percent: number) {
     isDragging.current = false;
-    writeStorage(() => choices.setOpacity(layer, percent / 100));
+    runStorageWrite(() => choices.setOpacity(layer, percent / 100));
   }
 
   function handleValueChange(percent: number) {

@@ -1,3 +1,4 @@
+import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 import {useStore} from 'jotai';
 import {useTranslation} from 'react-i18next';
 
@@ -6,7 +7,6 @@ import {useServices} from '@/hooks/useServices';
 import {useStorageWrite} from '@/hooks/useStorageWrite';
 import {useToast} from '@/hooks/useToast';
 import {OVERLAY_SLOT_COUNT} from '@/map/anchors';
-import type {WmsLayer} from '@okolica/core/wms/wmsLayer';
 
 /** On the "On the map" tab a toggled layer keeps its row and its position. */
 export function useToggleLayer() {
@@ -14,18 +14,18 @@ export function useToggleLayer() {
   const {choices, enabledLayers} = useServices().layers;
   const store = useStore();
   const showToast = useToast();
-  const writeStorage = useStorageWrite();
+  const runStorageWrite = useStorageWrite();
 
   return (layer: WmsLayer, isEnabled: boolean): void => {
     if (!isEnabled) {
       store.set(retainedLayerIdsAtom, layerIds => [...layerIds, layer.id]);
-      writeStorage(() => choices.setEnabled(layer, false));
+      runStorageWrite(() => choices.setEnabled(layer, false));
     } else if (enabledLayers.get().length >= OVERLAY_SLOT_COUNT) {
       showToast(t('layers.limitReached', {limit: OVERLAY_SLOT_COUNT}), 'error');
     } else if (store.get(layersTabAtom) === 'onMap') {
-      writeStorage(() => choices.setEnabled(layer, true));
+      runStorageWrite(() => choices.setEnabled(layer, true));
     } else {
-      writeStorage(() => choices.addLayer(layer));
+      runStorageWrite(() => choices.addLayer(layer));
     }
   };
 }

@@ -1,10 +1,9 @@
+import type {SearchItem} from '@okolica/core/search/searchItem';
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import type {SearchItem} from '@okolica/core/search/searchItem';
-
-import {createFakeDevice} from './fakes/createFakeDevice';
-import {publishSearchItems} from './fakes/publishSearchItems';
-import {advanceTime, renderApp} from './renderApp';
+import {createFakeDevice} from '../fakes/createFakeDevice';
+import {advanceTime, renderApp} from '../renderApp';
+import {publishSearchItems} from './publishSearchItems';
 
 /** Launches the app against a server with `items`, lets the index download and opens Search. */
 export async function renderSearch(

@@ -6,7 +6,7 @@ import {
   searchKindSchema,
 } from '@okolica/core/search/searchItem';
 
-import type {FakeHttp, FakeResponse} from './FakeHttp';
+import type {FakeHttp, FakeResponse} from '../fakes/FakeHttp';
 
 interface PublicationOptions {
   version?: string;

@@ -4,9 +4,9 @@ import {
   type RouteInput,
   buildPointNorth,
   storeRoutes,
-} from './builders/storeRoutes';
-import {type FakeDevice, createFakeDevice} from './fakes/createFakeDevice';
-import {advanceTime, renderApp} from './renderApp';
+} from '../builders/routes';
+import {type FakeDevice, createFakeDevice} from '../fakes/createFakeDevice';
+import {advanceTime, renderApp} from '../renderApp';
 
 export async function pressButton(name: string | RegExp): Promise<void> {
   await userEvent.press(screen.getByRole('button', {name}));

@@ -4,10 +4,10 @@ import {buildMapStyle} from '@/map/style/buildMapStyle';
 import type {MapViewProps} from '@/platform/MapView';
 import {NativeMapView} from '@/platform/native/map/NativeMapView';
 
-import {mountedMaps} from './fakes/mapLibre/fakeMapLibre';
+import {mountedMaps} from '../fakes/mapLibre/fakeMapLibre';
 
 jest.mock('@maplibre/maplibre-react-native', () =>
-  jest.requireActual<object>('./fakes/mapLibre/fakeMapLibre'),
+  jest.requireActual<object>('../fakes/mapLibre/fakeMapLibre'),
 );
 
 const LAYOUT_EVENT = {nativeEvent: {layout: {width: 400, height: 800}}};

@@ -1,11 +1,10 @@
-import type {AxiosInstance, AxiosRequestConfig} from 'axios';
-import {z} from 'zod';
-
 import {
   type SearchItem,
   type SearchKind,
   searchItemSchema,
 } from '@okolica/core/search/searchItem';
+import type {AxiosInstance, AxiosRequestConfig} from 'axios';
+import {z} from 'zod';
 
 const searchResultsSchema = z.array(searchItemSchema);
 

@@ -1,9 +1,9 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import assert from 'node:assert';
 
-import {FakeReportServer} from './fakes/FakeReportServer';
-import {type FakeDevice, createFakeDevice} from './fakes/createFakeDevice';
-import {advanceTime, renderApp} from './renderApp';
+import {FakeReportServer} from '../fakes/FakeReportServer';
+import {type FakeDevice, createFakeDevice} from '../fakes/createFakeDevice';
+import {advanceTime, renderApp} from '../renderApp';
 
 /** Launches the app against a `FakeReportServer` and opens My Reports. */
 export async function renderMyReports(device: FakeDevice = createFakeDevice()) {

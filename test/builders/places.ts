@@ -1,8 +1,9 @@
-import type {KeyValueStore} from '@/platform/KeyValueStore';
-import {PLACE_KEY_PREFIX} from '@/services/places/createPlaceStore';
 import type {LatLon} from '@okolica/core/geo/geometry';
 import type {MeasuredGeometry} from '@okolica/core/measure/measurement';
 import {PLACE_CATEGORIES, type Place} from '@okolica/core/places/place';
+
+import type {KeyValueStore} from '@/platform/KeyValueStore';
+import {PLACE_KEY_PREFIX} from '@/services/places/createPlaceStore';
 
 let placeCount = 0;
 

@@ -1,13 +1,14 @@
+import type {LatLon} from '@okolica/core/geo/geometry';
+import type {Route, RoutePoint} from '@okolica/core/routes/route';
+import {buildThumbnailPath} from '@okolica/core/routes/thumbnail';
+import {getTrackDistanceM} from '@okolica/core/routes/track';
+
 import type {KeyValueStore} from '@/platform/KeyValueStore';
 import {
   CHUNK_SIZE,
   type PointChunk,
   createRouteStore,
 } from '@/services/routes/createRouteStore';
-import type {LatLon} from '@okolica/core/geo/geometry';
-import type {Route, RoutePoint} from '@okolica/core/routes/route';
-import {buildThumbnailPath} from '@okolica/core/routes/thumbnail';
-import {getTrackDistanceM} from '@okolica/core/routes/track';
 
 const METERS_PER_LAT_DEGREE = 111_195.08;
 const START_MS = Date.parse('2026-05-17T08:05:00Z');

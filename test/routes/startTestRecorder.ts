@@ -1,8 +1,8 @@
 import type {LocationFix} from '@/platform/Geolocation';
 
-import {buildPointNorth} from './builders/storeRoutes';
-import {type FakeDevice, createFakeDevice} from './fakes/createFakeDevice';
-import {startTestServices} from './startTestServices';
+import {buildPointNorth} from '../builders/routes';
+import {type FakeDevice, createFakeDevice} from '../fakes/createFakeDevice';
+import {startTestServices} from '../startTestServices';
 
 /** Runs the services with location permission. To restart them, call `stop` and pass the same `device` again. */
 export async function startTestRecorder(

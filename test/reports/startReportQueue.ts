@@ -1,9 +1,9 @@
 import type {CompleteReportContent} from '@/services/reports/report';
 
-import {buildReportContent, buildReportId} from './builders/reports';
-import {FakeReportServer} from './fakes/FakeReportServer';
-import {createFakeDevice} from './fakes/createFakeDevice';
-import {startTestServices} from './startTestServices';
+import {buildReportContent, buildReportId} from '../builders/reports';
+import {FakeReportServer} from '../fakes/FakeReportServer';
+import {createFakeDevice} from '../fakes/createFakeDevice';
+import {startTestServices} from '../startTestServices';
 
 /** Runs the report services against a `FakeReportServer`. Needs Jest's fake timers. */
 export function startReportQueue(fault: FakeReportServer['fault'] = null) {

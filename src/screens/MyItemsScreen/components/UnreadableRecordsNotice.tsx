@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useTranslation} from 'react-i18next';
 
-import {Notice} from './Notice';
+import {Notice} from '@/components/Notice';
 
 export function UnreadableRecordsNotice({count}: {count: number}) {
   const {t} = useTranslation();

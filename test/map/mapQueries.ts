@@ -1,9 +1,8 @@
+import type {LatLon} from '@okolica/core/geo/geometry';
 import {act} from '@testing-library/react-native';
 import type {Feature} from 'geojson';
 
-import type {LatLon} from '@okolica/core/geo/geometry';
-
-import type {createFakeMap} from './fakes/createFakeMap';
+import type {createFakeMap} from '../fakes/createFakeMap';
 
 type FakeMap = ReturnType<typeof createFakeMap>;
 
