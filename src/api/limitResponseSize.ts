@@ -25,7 +25,9 @@ export function limitResponseSize(adapter: AxiosAdapter): AxiosAdapter {
           onDownloadProgress?.(progress);
         },
       })
-        .finally(() => signal?.removeEventListener?.('abort', abortRequest))
+        .finally(() => {
+          signal?.removeEventListener?.('abort', abortRequest);
+        })
         .then(resolve, reject);
     });
 }
