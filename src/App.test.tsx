@@ -12,7 +12,7 @@ it('acceptance 1: the first launch shows the municipality', async () => {
 
 it.each([
   ['Places', 'No places yet'],
-  ['Routes', /no routes yet/i],
+  ['Routes', 'No routes yet'],
   ['Reports', 'No reports yet'],
 ])(
   'acceptance 1: My %s is empty on the first launch',

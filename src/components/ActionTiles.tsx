@@ -10,6 +10,8 @@ import {Touchable} from './Touchable';
 
 interface TileAction {
   label: string;
+  /** Shown in place of a `label` that does not fit. */
+  shortLabel?: string;
   icon: LucideIcon;
   onPress: () => void;
   isPrimary?: boolean;
@@ -21,11 +23,19 @@ export function ActionTiles({actions}: {actions: TileAction[]}) {
   return (
     <Container>
       {actions.map(
-        ({label, icon: Icon, onPress, isPrimary = false, isDisabled}) => {
+        ({
+          label,
+          shortLabel = label,
+          icon: Icon,
+          onPress,
+          isPrimary = false,
+          isDisabled,
+        }) => {
           const colorName = isPrimary ? 'surface' : 'textPrimary';
           return (
             <Tile
               key={label}
+              aria-label={label}
               $isPrimary={isPrimary}
               isDisabled={isDisabled}
               onPress={onPress}>
@@ -34,8 +44,10 @@ export function ActionTiles({actions}: {actions: TileAction[]}) {
                 variant="captionStrong"
                 colorName={colorName}
                 maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                numberOfLines={1}
+                adjustsFontSizeToFit
                 isCentered>
-                {label}
+                {shortLabel}
               </AppText>
             </Tile>
           );
@@ -52,10 +64,8 @@ const Container = styled.View`
 
 const Tile = styled(Touchable)<{$isPrimary: boolean}>`
   min-height: 68px;
-  min-width: 24%;
-  padding: 8px 4px;
-  flex-grow: 1;
-  flex-shrink: 1;
+  padding: 8px 2px;
+  flex: 1;
   align-items: center;
   justify-content: center;
   gap: 4px;

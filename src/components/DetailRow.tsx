@@ -1,5 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import styled from 'styled-components/native';
 
 import {color} from '@/constants/color';
@@ -10,6 +11,9 @@ import {usePlatform} from '@/platform/PlatformContext';
 import {AppText} from './AppText';
 import {Column} from './Stack';
 import {Touchable} from './Touchable';
+
+/** At the default text size. In a narrower window two columns would break words and identifiers. */
+const MIN_TWO_COLUMN_WIDTH = 350;
 
 interface DetailRowProps {
   label: string;
@@ -28,6 +32,8 @@ export function DetailRow({
   const {t} = useTranslation();
   const {clipboard} = usePlatform();
   const showToast = useToast();
+  const {width, fontScale} = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_TWO_COLUMN_WIDTH;
 
   function handleCopy() {
     clipboard.setText(value);
@@ -36,10 +42,17 @@ export function DetailRow({
 
   return (
     <Container>
-      <Label variant="bodySmall" colorName="textMuted">
-        {label}
-      </Label>
+      {!isStacked && (
+        <LabelColumn variant="bodySmall" colorName="textMuted">
+          {label}
+        </LabelColumn>
+      )}
       <Column $isFlexible>
+        {isStacked && (
+          <LabelLine variant="caption" colorName="textMuted">
+            {label}
+          </LabelLine>
+        )}
         {onPress ? (
           <Touchable role="link" onPress={onPress}>
             <Cell variant="bodySmall" colorName="brand">
@@ -69,14 +82,17 @@ const Cell = styled(AppText)`
   padding: 11px 0;
 `;
 
-const Label = styled(Cell)`
+const LabelColumn = styled(Cell)`
   width: 38%;
   padding-right: 6px;
 `;
 
+const LabelLine = styled(AppText)`
+  margin: 8px 0 -11px;
+`;
+
 const CopyButton = styled(Touchable)`
   width: ${MIN_TOUCH_SIZE}px;
-  height: ${MIN_TOUCH_SIZE}px;
   margin: 0 -12px 0 -8px;
   align-items: center;
   justify-content: center;

@@ -20,7 +20,7 @@ it.each([
 
 it('writes a Polish month in the genitive', () => {
   expect(createFormatters('pl').formatDateTime('2020-01-05T14:20:00')).toBe(
-    '5 stycznia 2020, 14:20',
+    '5\u00a0stycznia 2020, 14:20',
   );
 });
 
@@ -29,5 +29,5 @@ it('omits the current year', () => {
     createFormatters('en').formatDate(
       `${new Date().getFullYear()}-03-07T12:00:00`,
     ),
-  ).toBe('7 March');
+  ).toBe('7\u00a0March');
 });

@@ -3,6 +3,7 @@ export const point = {
   outsideMunicipality: 'This point lies outside the municipality.',
   report: 'Report here',
   recommend: 'Recommend place',
+  recommendShort: 'Recommend',
   share: 'Share',
   shareLocation: {
     title: 'Your location',

@@ -70,7 +70,7 @@ export const routes = {
     show: 'Show route',
   },
   list: {
-    emptyTitle: 'You have no routes yet',
+    emptyTitle: 'No routes yet',
     emptyDescription:
       'Record a walk or a ride to see it on the map and export it as a KML file.',
     record: 'Record a route',

@@ -3,6 +3,7 @@ export const point = {
   outsideMunicipality: 'Ten punkt leży poza gminą.',
   report: 'Zgłoś tutaj',
   recommend: 'Poleć miejsce',
+  recommendShort: 'Poleć miejsce',
   share: 'Udostępnij',
   shareLocation: {
     title: 'Twoja lokalizacja',

@@ -130,7 +130,7 @@ describe('delete', () => {
     await pressButton('Delete route');
     await pressButton('Delete');
 
-    expect(screen.getByText('You have no routes yet')).toBeOnTheScreen();
+    expect(screen.getByText('No routes yet')).toBeOnTheScreen();
     expect(device.userStorage.getAllKeys()).toEqual([]);
   });
 

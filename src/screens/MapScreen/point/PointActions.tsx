@@ -30,6 +30,7 @@ export function PointActions({point, name}: PointActionsProps) {
         },
         {
           label: t('point.recommend'),
+          shortLabel: t('point.recommendShort'),
           icon: Star,
           onPress: () => navigation.navigate('PlaceForm', {point}),
         },

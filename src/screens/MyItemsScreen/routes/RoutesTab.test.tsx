@@ -7,7 +7,7 @@ import {pressButton, renderMyRoutes} from '@test/routes/renderRoutes';
 it('starts empty', async () => {
   await renderMyRoutes([]);
 
-  expect(screen.getByText('You have no routes yet')).toBeOnTheScreen();
+  expect(screen.getByText('No routes yet')).toBeOnTheScreen();
 });
 
 it('shows the name, distance, duration and date of a route', async () => {
