@@ -58,9 +58,9 @@ export function createFormatters(language: Language) {
   /** The year appears only when it is not the current one. */
   function formatDate(timestamp: string | number): string {
     const date = dayjs(timestamp).locale(language);
-    return date.format(
-      date.isSame(dayjs(), 'year') ? 'D\u00a0MMMM' : 'D\u00a0MMMM YYYY',
-    );
+    const pattern = date.isSame(dayjs(), 'year') ? 'D MMMM' : 'D MMMM YYYY';
+    // Replaced afterwards: dayjs needs a plain space in the pattern to use the Polish genitive.
+    return date.format(pattern).replace(' ', '\u00a0');
   }
 
   function formatTime(timestamp: string | number): string {

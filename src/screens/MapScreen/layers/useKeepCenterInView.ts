@@ -18,12 +18,11 @@ export function useKeepCenterInView(): void {
 
   useEffect(() => {
     const viewport = store.get(viewportAtom);
-    if (
-      viewport &&
-      !isReturningFromLegend &&
-      !store.get(isFollowingLocationAtom)
-    ) {
-      store.set(cameraTargetAtom, {center: viewport.center});
+    if (!isReturningFromLegend && !store.get(isFollowingLocationAtom)) {
+      store.set(
+        cameraTargetAtom,
+        viewport ? {center: viewport.center} : 'municipality',
+      );
     }
   }, [isReturningFromLegend, store]);
 }
