@@ -65,7 +65,7 @@ export function createCatalogueStore({
   }
 
   /** Replaces a request in flight. */
-  async function revalidate(): Promise<void> {
+  async function revalidateCatalogue(): Promise<void> {
     abortController.abort();
     abortController = new AbortController();
     const {signal} = abortController;
@@ -90,17 +90,17 @@ export function createCatalogueStore({
   function clearCache(): void {
     cacheStorage.remove(CACHE_KEY);
     set({copy: undefined, isFetching: false, hasFailed: false});
-    void revalidate();
+    void revalidateCatalogue();
   }
 
   function revalidateIfActive(): void {
     if (isOnline.get() && isForeground.get()) {
-      void revalidate();
+      void revalidateCatalogue();
     }
   }
 
-  function start(): Unsubscribe {
-    void revalidate();
+  function startRevalidation(): Unsubscribe {
+    void revalidateCatalogue();
     return combineUnsubscribes([
       isOnline.subscribe(revalidateIfActive),
       isForeground.subscribe(revalidateIfActive),
@@ -108,5 +108,11 @@ export function createCatalogueStore({
     ]);
   }
 
-  return {get, subscribe, revalidate, clearCache, start};
+  return {
+    get,
+    subscribe,
+    revalidate: revalidateCatalogue,
+    clearCache,
+    start: startRevalidation,
+  };
 }

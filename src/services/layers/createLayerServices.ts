@@ -87,7 +87,7 @@ export function createLayerServices(dependencies: ServiceDependencies) {
     enabledLayers.set(stack);
   }
 
-  function start(): Unsubscribe {
+  function startLayers(): Unsubscribe {
     updateEnabledLayers();
     return combineUnsubscribes([
       ...[catalogue, choices, choices.opacityPreview, viewport, isOnline].map(
@@ -107,6 +107,6 @@ export function createLayerServices(dependencies: ServiceDependencies) {
     retryLayer: monitors.retryLayer,
     /** The overlays leave the map with the cached catalogue and are mounted again with the new one. */
     clearCache: catalogue.clearCache,
-    start,
+    start: startLayers,
   };
 }

@@ -30,12 +30,12 @@ export function createTaskScheduler(
     timer = setTimeout(() => void runTask(), delayMs);
   }
 
-  function cancel(): void {
+  function cancelTask(): void {
     clearTimeout(timer);
     dueAtMs = Infinity;
     runningTask?.abort();
     runningTask = null;
   }
 
-  return {runWithin, cancel};
+  return {runWithin, cancel: cancelTask};
 }

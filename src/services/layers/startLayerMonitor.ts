@@ -78,7 +78,7 @@ export function startLayerMonitor(
     return getNextProbeDelayMs(health.get());
   }
 
-  function retry(): void {
+  function retryLayer(): void {
     scheduler.cancel();
     if (isActive) {
       health.set(recordRetry(health.get()));
@@ -106,7 +106,7 @@ export function startLayerMonitor(
     if (!isActive) {
       scheduler.cancel();
     } else if (!wasActive) {
-      retry();
+      retryLayer();
     }
   }
 
@@ -129,7 +129,7 @@ export function startLayerMonitor(
     scheduler.cancel,
   ]);
 
-  return {health, retry, reportTileError, stop};
+  return {health, retry: retryLayer, reportTileError, stop};
 }
 
 export type LayerMonitor = ReturnType<typeof startLayerMonitor>;

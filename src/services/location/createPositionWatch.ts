@@ -40,13 +40,13 @@ export function createPositionWatch(
     });
   }
 
-  function start(): void {
+  function startWatch(): void {
     if (!stopNativeWatch) {
       restartNativeWatch();
     }
   }
 
-  function stop(): void {
+  function stopWatch(): void {
     clearTimeout(restartTimer);
     stopNativeWatch?.();
     stopNativeWatch = null;
@@ -55,10 +55,10 @@ export function createPositionWatch(
     }
   }
 
-  function dispose(): void {
-    stop();
+  function disposeWatch(): void {
+    stopWatch();
     clearTimeout(expiryTimer);
   }
 
-  return {reading, start, stop, dispose};
+  return {reading, start: startWatch, stop: stopWatch, dispose: disposeWatch};
 }

@@ -24,7 +24,7 @@ export function createReportServices(dependencies: ServiceDependencies) {
     }
   }
 
-  function start(): Unsubscribe {
+  function startReports(): Unsubscribe {
     // Any file may belong to an unreadable record.
     if (store.unreadableCount === 0) {
       void photos.deleteUnusedPhotos(store.records.get());
@@ -44,6 +44,6 @@ export function createReportServices(dependencies: ServiceDependencies) {
     sendNow: queue.sendNow,
     submitReport,
     retryReport,
-    start,
+    start: startReports,
   };
 }

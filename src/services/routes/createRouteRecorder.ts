@@ -154,7 +154,7 @@ export function createRouteRecorder({
     }
   }
 
-  function start(): Unsubscribe {
+  function startRecorder(): Unsubscribe {
     return combineUnsubscribes([
       recording.subscribe(updateWatch),
       location.state.subscribe(state =>
@@ -175,6 +175,6 @@ export function createRouteRecorder({
     pauseRoute,
     resumeRoute,
     finishRoute,
-    start,
+    start: startRecorder,
   };
 }

@@ -113,7 +113,7 @@ export function createIndexUpdater(
     updateIfDue();
   }
 
-  function start(): Unsubscribe {
+  function startUpdates(): Unsubscribe {
     updateIfDue();
     return combineUnsubscribes([
       isOnline.subscribe(resumeUpdates),
@@ -125,7 +125,7 @@ export function createIndexUpdater(
 
   return {
     update,
-    start,
+    start: startUpdates,
     cancelUpdate,
     resumeUpdates,
     requestUpdate: () => runUpdate(true),
