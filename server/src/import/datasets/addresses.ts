@@ -58,10 +58,13 @@ export const ADDRESS_ALIASES = {
 const DATE_PATTERN =
   /^\d{4}[-/]\d\d[-/]\d\d|^\d\d?[-./]\d\d?[-./]\d{4}|^\d\d?[-.]\p{L}{3}$|^\p{L}{3}[-.]\d\d$/u;
 
-const houseNumberSchema = textSchema.refine(
-  houseNumber => !DATE_PATTERN.test(houseNumber),
-  'is a date. Format the column as text and enter the house number again',
-);
+/** A numeric column is often exported with decimals, as in "12.0". */
+const houseNumberSchema = textSchema
+  .refine(
+    houseNumber => !DATE_PATTERN.test(houseNumber),
+    'is a date. Format the column as text and enter the house number again',
+  )
+  .transform(houseNumber => houseNumber.replace(/^(\d+)[.,]0+$/, '$1'));
 
 /** A spreadsheet stores 05-990 as the number 5990 when its cell has the postcode format. */
 const postcodeSchema = textSchema.transform(postcode =>

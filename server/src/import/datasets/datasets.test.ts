@@ -35,6 +35,15 @@ describe('addresses', () => {
     await expect(importAddress(cells)).rejects.toThrow(expectedMessage);
   });
 
+  it.each(['12.0', '12,00'])(
+    'reads the house number %s as 12',
+    async houseNumber => {
+      const items = await importAddress(`Makowa;${houseNumber};Borowin`);
+
+      expect(items).toMatchObject([{label: 'Makowa 12'}]);
+    },
+  );
+
   it('asks for the street column when house numbers repeat without one', async () => {
     const csv =
       'NAZ_UL,numer,miasto,lat,lon\nMakowa,1,Borowin,52.1,21\nPolna,1,Borowin,52.1,21';
