@@ -63,14 +63,14 @@ it('publishes one whole file when two imports run at once', async () => {
 describe('when the database closes the connection after deleting the old rows', () => {
   beforeAll(() =>
     sql`
-      create function disconnect() returns trigger language plpgsql
+      create function terminate_connection() returns trigger language plpgsql
         as 'begin perform pg_terminate_backend(pg_backend_pid()); return new; end';
-      create trigger disconnect before insert on addresses
-        for each row when (new.street = 'Polna') execute function disconnect();
+      create trigger terminate_connection before insert on addresses
+        for each row when (new.street = 'Polna') execute function terminate_connection();
     `.execute(server.database),
   );
   afterAll(() =>
-    sql`drop function disconnect cascade`.execute(server.database),
+    sql`drop function terminate_connection cascade`.execute(server.database),
   );
 
   it('keeps the publication', async () => {
